@@ -1,0 +1,81 @@
+const { defineConfig } = require('eslint/config');
+const expo = require('eslint-config-expo/flat');
+
+// Top to bottom. A folder imports from its own row and the rows below it.
+const LAYERS = [
+  ['app'],
+  ['components'],
+  ['lib/hooks'],
+  ['stores'],
+  ['lib/sync'],
+  ['lib/db', 'lib/cloud', 'lib/bluetooth', 'lib/platform'],
+  ['lib/format', 'lib/i18n', 'lib/theme'],
+  ['lib/training'],
+  ['lib/gauges', 'lib/measure'],
+  ['types'],
+];
+const PURE = ['lib/training', 'lib/gauges', 'lib/measure', 'types'];
+const FRAMEWORKS = {
+  regex: '^(react|expo|zustand|@react-native)',
+  message: 'This folder is pure TypeScript.',
+};
+const FIREBASE = { regex: '^@?firebase', message: 'Only lib/cloud imports Firebase.' };
+const PARENTS = { regex: '^\\.\\./', message: 'Import other folders through @/.' };
+const FEATURES = { regex: '^@/components/(?!ui/|charts/)', message: 'ui and charts know no feature.' };
+
+const forbid = (folder, patterns) => ({
+  files: [`${folder}/**`],
+  rules: { 'no-restricted-imports': ['error', { patterns: [PARENTS, ...patterns] }] },
+});
+
+const layerRules = LAYERS.flatMap((row, depth) =>
+  row.map((folder) =>
+    forbid(folder, [
+      ...LAYERS.slice(0, depth)
+        .flat()
+        .map((above) => ({ regex: `^@/${above}(/|$)`, message: `${above} sits above ${folder}.` })),
+      ...(folder === 'lib/cloud' ? [] : [FIREBASE]),
+      ...(PURE.includes(folder) ? [FRAMEWORKS] : []),
+    ]),
+  ),
+);
+
+module.exports = defineConfig([
+  { ignores: ['dist', '.cache', '.expo', 'functions/lib', 'test-results', 'expo-env.d.ts'] },
+  expo,
+  {
+    rules: {
+      // tsc checks these, and far faster.
+      'import/namespace': 'off',
+      'import/no-unresolved': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+  { files: ['*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
+  {
+    files: ['**/*.ts', '**/*.tsx'],
+    ignores: ['tests/**'],
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      '@typescript-eslint/consistent-type-imports': 'error',
+      '@typescript-eslint/no-explicit-any': 'error',
+    },
+  },
+  { files: LAYERS.flat().map((folder) => `${folder}/**`), rules: { 'no-console': 'error' } },
+  ...layerRules,
+  forbid('components/{ui,charts}', [FIREBASE, FEATURES]),
+  {
+    files: PURE.map((folder) => `${folder}/**`),
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        ...['Date', 'performance'].map((object) => ({
+          object,
+          property: 'now',
+          message: 'Pass the time in.',
+        })),
+      ],
+    },
+  },
+]);

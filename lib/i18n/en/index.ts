@@ -1,0 +1,31 @@
+import { account } from './account';
+import { athletes } from './athletes';
+import { common } from './common';
+import { device } from './device';
+import { history } from './history';
+import { home } from './home';
+import { live } from './live';
+import { metrics } from './metrics';
+import { plan } from './plan';
+import { profile } from './profile';
+import { setup } from './setup';
+import { summary } from './summary';
+import { sync } from './sync';
+import { tests } from './tests';
+
+export const en = {
+  account,
+  athletes,
+  common,
+  device,
+  history,
+  home,
+  live,
+  metrics,
+  plan,
+  profile,
+  setup,
+  summary,
+  sync,
+  tests,
+};

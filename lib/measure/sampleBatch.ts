@@ -1,0 +1,9 @@
+/**
+ * Samples on their way from a gauge. The sender reuses the arrays, so a receiver copies what it keeps and
+ * reads only the first `count` entries. Times rise, from any origin.
+ */
+export interface SampleBatch {
+  count: number;
+  timeMs: Float64Array;
+  kg: Float64Array;
+}

@@ -1,0 +1,82 @@
+import { z } from 'zod';
+
+import { benchmarkSchema } from './benchmark';
+import {
+  athleteRecordSchema,
+  forceKgSchema,
+  handSchema,
+  idSchema,
+  instantSchema,
+  kgPerHandSchema,
+  LIMITS,
+  MAX_NOTE_LENGTH,
+  TEST_TYPES,
+  within,
+} from './common';
+import { repSchema, secondsSchema } from './rep';
+import { MODES, setupSchema } from './setup';
+import { forceTraceSchema } from './trace';
+
+const qualitySchema = z.number().int().min(0).max(100);
+
+/** One hand's counts and its bests over valid reps, so that lists and charts read no reps. */
+const handSummarySchema = z.strictObject({
+  reps: z.number().int().nonnegative(),
+  validReps: z.number().int().nonnegative(),
+  peakKg: forceKgSchema.nullable(),
+  meanKg: forceKgSchema.nullable(),
+  /** Only in a session with a threshold, which is `holdLoadKg`. */
+  longestHoldS: secondsSchema.nullable(),
+  holdLoadKg: forceKgSchema.nullable(),
+  rfdKgPerS: z.number().nonnegative().nullable(),
+  powerIndex: z.number().nonnegative().nullable(),
+  qualityScore: qualitySchema,
+});
+export type HandSummary = z.infer<typeof handSummarySchema>;
+
+const correctionSchema = z.strictObject({ excluded: z.boolean(), hand: handSchema });
+export type Correction = z.infer<typeof correctionSchema>;
+
+export const sessionSchema = athleteRecordSchema.extend({
+  ...setupSchema.shape,
+  mode: z.enum(MODES),
+  testType: z.enum(TEST_TYPES).nullable(),
+  planItemId: idSchema.nullable(),
+  /** Shared by the parts of one full assessment. */
+  assessmentId: idSchema.nullable(),
+  /** Each hand's max pull on this grip and edge when the session began. */
+  maxKg: kgPerHandSchema,
+  /** The validity target: the threshold, else half the max pull. */
+  targetKg: kgPerHandSchema,
+  startedAt: instantSchema,
+  durationS: secondsSchema.int(),
+  bodyWeightKg: within(LIMITS.bodyWeightKg).nullable(),
+  gaugeKind: z.string().min(1).max(40),
+  recordedByUserId: idSchema,
+  demo: z.boolean(),
+  note: z.string().max(MAX_NOTE_LENGTH),
+  rpe: within(LIMITS.rpe).nullable(),
+  // The four below are always written together, with the session's benchmarks.
+  /** By rep index. */
+  corrections: z.record(z.string().regex(/^\d{1,4}$/), correctionSchema),
+  /** A max far from the previous one that the athlete has vouched for. */
+  confirmedMaxKg: kgPerHandSchema,
+  summary: z.partialRecord(handSchema, handSummarySchema),
+  qualityScore: qualitySchema,
+});
+export type Session = z.infer<typeof sessionSchema>;
+
+/** A session as screens get it. The status is this phone's own knowledge and is never uploaded. */
+export type ListedSession = Session & { status: 'syncPending' | 'synced' };
+
+export type SessionNotes = Pick<Session, 'note' | 'rpe'>;
+export type SessionScoring = Pick<Session, 'corrections' | 'confirmedMaxKg' | 'summary' | 'qualityScore'>;
+
+/** Everything that one recording leaves behind. It is saved and uploaded as a whole. */
+export const sessionBundleSchema = z.strictObject({
+  session: sessionSchema,
+  reps: z.array(repSchema),
+  trace: forceTraceSchema,
+  benchmarks: z.array(benchmarkSchema),
+});
+export type SessionBundle = z.infer<typeof sessionBundleSchema>;
