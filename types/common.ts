@@ -34,7 +34,7 @@ export function within({ min, max, whole }: Limit): z.ZodNumber {
 
 export const idSchema = z.string().regex(/^[\w-]{1,200}$/);
 /** Milliseconds since 1970, UTC. */
-export const instantSchema = z.number().int().nonnegative();
+export const instantSchema = z.number().int().min(0).max(Date.UTC(9999, 0));
 export const forceKgSchema = z.number().min(0).max(MAX_FORCE_KG);
 
 export const HANDS = ['left', 'right', 'both'] as const;

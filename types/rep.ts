@@ -47,7 +47,7 @@ const measuredRepSchema = verdictSchema.extend({
   /** Critical Force only: the pull's median, and its place in an unbroken run, from 1. */
   medianKg: forceKgSchema.nullable(),
   pullNumber: z.number().int().min(1).max(30).nullable(),
-  /** The verdict under the other hand's loads, since the samples are gone by the time a rep is moved. */
+  /** The verdict under the other hand's load, where that differs: the samples are gone when a rep is moved. */
   asOtherHand: verdictSchema.nullable(),
 });
 export type MeasuredRep = z.infer<typeof measuredRepSchema>;

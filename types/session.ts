@@ -70,7 +70,6 @@ export type Session = z.infer<typeof sessionSchema>;
 export type ListedSession = Session & { status: 'syncPending' | 'synced' };
 
 export type SessionNotes = Pick<Session, 'note' | 'rpe'>;
-export type SessionScoring = Pick<Session, 'corrections' | 'confirmedMaxKg' | 'summary' | 'qualityScore'>;
 
 /** Everything that one recording leaves behind. It is saved and uploaded as a whole. */
 export const sessionBundleSchema = z.strictObject({
@@ -80,3 +79,6 @@ export const sessionBundleSchema = z.strictObject({
   benchmarks: z.array(benchmarkSchema),
 });
 export type SessionBundle = z.infer<typeof sessionBundleSchema>;
+
+/** The bulky part of a session, which never changes and is read only when it is opened. */
+export type SessionContent = Pick<SessionBundle, 'reps' | 'trace'>;

@@ -7,3 +7,7 @@ export interface SampleBatch {
   timeMs: Float64Array;
   kg: Float64Array;
 }
+
+export function createBatch(capacity: number): SampleBatch {
+  return { count: 0, timeMs: new Float64Array(capacity), kg: new Float64Array(capacity) };
+}

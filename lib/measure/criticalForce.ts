@@ -1,0 +1,22 @@
+import { deviation, mean, median } from 'd3-array';
+
+import type { Span } from './repDetector';
+import type { Trace } from './trace';
+
+const STRETCH_KG = 3;
+export const FINAL_PULLS = 6;
+
+/** A pull's median over its stretches at or above 3 kg, each with the sample that closes it. */
+export function pullMedianKg({ kg }: Trace, { from, last }: Span): number | null {
+  const samples = kg.subarray(from, last + 1);
+  return median(samples.filter((force, i) => Math.max(force, samples[i - 1] ?? 0) >= STRETCH_KG)) ?? null;
+}
+
+/** The mean of the last six medians, leaving out those beyond one sample standard deviation. */
+export function criticalForceKg(mediansKg: number[]): number | null {
+  const final = mediansKg.slice(-FINAL_PULLS);
+  const centreKg = mean(final);
+  if (centreKg === undefined) return null;
+  const spreadKg = deviation(final) ?? 0;
+  return mean(final.filter((kg) => Math.abs(kg - centreKg) <= spreadKg)) ?? centreKg;
+}

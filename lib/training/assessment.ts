@@ -1,0 +1,54 @@
+import type { PerHand, TestType } from '@/types/common';
+import type { SessionStart } from '@/types/draft';
+import type { Benchmark } from '@/types/benchmark';
+import type { Setup } from '@/types/setup';
+
+import { choiceFor, defaultSetup, EXERCISES, handsOf } from './exercises';
+import { perHand, shareOf } from './perHand';
+import { estimatedLengthS } from './routine';
+import { sessionStart } from './session';
+
+const HOLD_SHARE_OF_MAX = 0.8;
+export const REST_BETWEEN_TESTS_S = 120;
+
+export type TestChoices = Pick<Setup, 'hand' | 'grip' | 'edgeMm'>;
+
+/** A test's fixed protocol, on the chosen hands, grip and edge. */
+export function testSetup(
+  type: TestType,
+  { hand, grip, edgeMm }: TestChoices,
+  maxKg: PerHand<number>,
+): Setup {
+  const thresholdKg = type === 'hold80' ? shareOf(maxKg, HOLD_SHARE_OF_MAX) : null;
+  return { ...defaultSetup(type), hand, grip, edgeMm, thresholdKg };
+}
+
+export function assessmentParts(gaugeGivesRfd: boolean): TestType[] {
+  return gaugeGivesRfd ? ['maxPull', 'rfd', 'hold80'] : ['maxPull', 'hold80'];
+}
+
+export function testsLengthS(parts: TestType[], choices: TestChoices): number {
+  return parts
+    .map((type) => estimatedLengthS(EXERCISES[type], testSetup(type, choices, {})))
+    .reduce((total, partS) => total + REST_BETWEEN_TESTS_S + partS);
+}
+
+/** The part of an assessment that follows a finished one. It carries on with the max just measured. */
+export function nextPart(
+  finished: SessionStart,
+  results: Benchmark[],
+  next: Pick<SessionStart, 'id' | 'startedAt'>,
+  gaugeGivesRfd: boolean,
+): SessionStart | null {
+  if (finished.testType === 'hold80') return null;
+  const afterMax = finished.testType === 'maxPull';
+  const testType = afterMax ? assessmentParts(gaugeGivesRfd)[1]! : 'hold80';
+  const maxKg = afterMax
+    ? perHand((hand) => results.find((result) => result.hand === hand)?.value)
+    : finished.maxKg;
+  const hand =
+    testType === 'hold80' ? choiceFor(handsOf(finished.hand).filter((each) => each in maxKg)) : finished.hand;
+  if (!hand) return null;
+  const setup = testSetup(testType, { ...finished, hand }, maxKg);
+  return sessionStart({ ...finished, ...setup, ...next, testType, maxKg });
+}

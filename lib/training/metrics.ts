@@ -1,0 +1,36 @@
+import type { HandSummary } from '@/types/session';
+
+/** How a value is written: as a force, a time, a rate of force, an index or a score. */
+export type Quantity = 'kg' | 's' | 'kg/s' | 'index' | 'score';
+
+export const REP_METRICS = ['peakKg', 'timeAboveThresholdS', 'rfdKgPerS', 'powerIndex'] as const;
+export type RepMetric = (typeof REP_METRICS)[number] | 'meanKg' | 'holdS' | 'medianKg';
+
+/** The metrics that have personal bests. */
+export const BEST_METRICS = ['peakKg', 'longestHoldS', 'rfdKgPerS', 'powerIndex'] as const;
+export type BestMetric = (typeof BEST_METRICS)[number];
+
+export const PROGRESS_METRICS = [...BEST_METRICS, 'qualityScore'] as const satisfies (keyof HandSummary)[];
+export type ProgressMetric = (typeof PROGRESS_METRICS)[number];
+
+export type Metric = RepMetric | ProgressMetric;
+
+export const QUANTITY: Record<Metric, Quantity> = {
+  peakKg: 'kg',
+  meanKg: 'kg',
+  medianKg: 'kg',
+  timeAboveThresholdS: 's',
+  holdS: 's',
+  longestHoldS: 's',
+  rfdKgPerS: 'kg/s',
+  powerIndex: 'index',
+  qualityScore: 'score',
+};
+
+export function percentChange(from: number, to: number): number | null {
+  return from > 0 ? ((to - from) / from) * 100 : null;
+}
+
+export function percentOf(value: number, whole: number | null | undefined): number | null {
+  return whole ? (value / whole) * 100 : null;
+}

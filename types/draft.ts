@@ -1,0 +1,30 @@
+import { z } from 'zod';
+
+import { sessionSchema } from './session';
+
+const REVIEW_FIELDS = { note: true, rpe: true, corrections: true, confirmedMaxKg: true } as const;
+
+/** What is known of a session when it starts. */
+const sessionStartSchema = sessionSchema.omit({
+  ...REVIEW_FIELDS,
+  durationS: true,
+  summary: true,
+  qualityScore: true,
+});
+export type SessionStart = z.infer<typeof sessionStartSchema>;
+
+/** What the athlete adds afterwards. */
+const reviewSchema = sessionSchema.pick(REVIEW_FIELDS);
+export type Review = z.infer<typeof reviewSchema>;
+
+export const BLANK_REVIEW: Review = { note: '', rpe: null, corrections: {}, confirmedMaxKg: {} };
+
+/** An unsaved session, apart from its samples. */
+export const draftSchema = z.object({
+  start: sessionStartSchema,
+  /** Set when recording for somebody else. */
+  athleteName: z.string().nullable(),
+  ended: z.boolean(),
+  review: reviewSchema,
+});
+export type Draft = z.infer<typeof draftSchema>;

@@ -1,0 +1,75 @@
+import { z } from 'zod';
+
+import { benchmarkSchema } from './benchmark';
+import { idSchema } from './common';
+import { planItemSchema, planSchema } from './plan';
+import { athleteProfileSchema } from './profile';
+import { sessionSchema } from './session';
+
+/** The collections that every phone keeps whole. Reps and traces come on demand. */
+export const SCHEMAS = {
+  athleteProfiles: athleteProfileSchema,
+  sessions: sessionSchema,
+  benchmarks: benchmarkSchema,
+  plans: planSchema,
+  planItems: planItemSchema,
+};
+export type Collection = keyof typeof SCHEMAS;
+export const COLLECTIONS = Object.keys(SCHEMAS) as Collection[];
+export type RecordOf<C extends Collection = Collection> = z.infer<(typeof SCHEMAS)[C]>;
+
+const addressSchema = z.object({ collection: z.enum(COLLECTIONS), id: idSchema });
+export type RecordAddress = z.infer<typeof addressSchema>;
+
+const changeSchema = addressSchema
+  .extend({ kind: z.enum(['create', 'update', 'delete']), fields: z.record(z.string(), z.unknown()) })
+  .refine(({ collection, kind, fields }) => {
+    const { shape } = SCHEMAS[collection] as z.ZodObject;
+    return kind === 'create'
+      ? SCHEMAS[collection].safeParse(fields).success
+      : Object.entries(fields).every(([name, value]) => shape[name]?.safeParse(value).success);
+  });
+export type Change = z.infer<typeof changeSchema>;
+
+/** One thing the user did, waiting to be uploaded. Its changes land together or not at all. */
+export const operationSchema = z.object({
+  id: idSchema,
+  seq: z.number().int(),
+  athleteId: idSchema,
+  /** The first is the subject: when that is gone, or already done, the rest are dropped with it. */
+  changes: z.tuple([changeSchema], changeSchema),
+});
+export type Operation = z.infer<typeof operationSchema>;
+
+/** A document as the server has it. The record is null once it is deleted. */
+export interface ServerDoc extends RecordAddress {
+  record: Record<string, unknown> | null;
+  /** The latest operations that changed it, so that one sent twice is applied once. */
+  editIds: string[];
+}
+
+export function creating<C extends Collection>(collection: C, record: RecordOf<C>): Change {
+  return { collection, id: record.id, kind: 'create', fields: record };
+}
+
+export function updating<C extends Collection>(
+  collection: C,
+  id: string,
+  fields: Partial<RecordOf<C>>,
+): Change {
+  return { collection, id, kind: 'update', fields };
+}
+
+export function deleting(collection: Collection, id: string): Change {
+  return { collection, id, kind: 'delete', fields: {} };
+}
+
+export function pathOf({ collection, id }: RecordAddress): string {
+  return `${collection}/${id}`;
+}
+
+/** A create never overwrites. An update touches only its own fields, and only of a record that is there. */
+export function applyChange(record: ServerDoc['record'], { kind, fields }: Change): ServerDoc['record'] {
+  if (kind === 'create') return record ?? fields;
+  return kind === 'update' && record ? { ...record, ...fields } : null;
+}
