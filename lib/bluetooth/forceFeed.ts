@@ -1,0 +1,77 @@
+import { withTimeout } from 'es-toolkit/promise';
+
+import type { SampleBatch } from '@/lib/measure/sampleBatch';
+import { steadyMeanKg, TARE_WINDOW_MS } from '@/lib/measure/zero';
+
+const MIN_WINDOW_SAMPLES = 3;
+const WINDOW_TIMEOUT_MS = 5000;
+const RATE_WINDOW_MS = 2000;
+
+interface SampleWindow {
+  kg: number[];
+  spanMs: number;
+}
+
+/** Tared samples for whoever listens. The zero outlives a connection, and only `tare` and `reset` move it. */
+export class ForceFeed {
+  newestKg = 0;
+  private zeroKg = 0;
+  private listeners: ((batch: SampleBatch) => void)[] = [];
+
+  readonly subscribe = (listener: (batch: SampleBatch) => void): (() => void) => {
+    this.listeners = [...this.listeners, listener];
+    return () => {
+      this.listeners = this.listeners.filter((other) => other !== listener);
+    };
+  };
+
+  push(batch: SampleBatch): void {
+    const { kg, count } = batch;
+    const { zeroKg, listeners } = this;
+    for (let i = 0; i < count; i++) kg[i]! -= zeroKg;
+    this.newestKg = kg[count - 1]!;
+    for (let i = 0; i < listeners.length; i++) listeners[i]!(batch);
+  }
+
+  /** Zeroes on the next steady window, and says whether there was one. */
+  async tare(stepKg: number): Promise<boolean> {
+    const { zeroKg } = this;
+    const window = await this.nextWindow(TARE_WINDOW_MS);
+    const meanKg = window && steadyMeanKg(window.kg, stepKg);
+    if (meanKg === null || this.zeroKg !== zeroKg) return false;
+    this.zeroKg += meanKg;
+    this.newestKg -= meanKg;
+    return true;
+  }
+
+  reset(): void {
+    this.zeroKg = this.newestKg = 0;
+  }
+
+  async measureRateHz(): Promise<number | null> {
+    const window = await this.nextWindow(RATE_WINDOW_MS);
+    return window && ((window.kg.length - 1) * 1000) / window.spanMs;
+  }
+
+  /** Null when the samples stop first. */
+  private async nextWindow(lengthMs: number): Promise<SampleWindow | null> {
+    const kg: number[] = [];
+    let firstMs: number | undefined;
+    let unsubscribe: (() => void) | undefined;
+    const filled = new Promise<SampleWindow>((resolve) => {
+      unsubscribe = this.subscribe((batch) => {
+        firstMs ??= batch.timeMs[0]!;
+        kg.push(...batch.kg.subarray(0, batch.count));
+        const spanMs = batch.timeMs[batch.count - 1]! - firstMs;
+        if (spanMs < lengthMs || kg.length < MIN_WINDOW_SAMPLES) return;
+        unsubscribe?.();
+        resolve({ kg, spanMs });
+      });
+    });
+    return withTimeout(() => filled, WINDOW_TIMEOUT_MS)
+      .catch(() => null)
+      .finally(unsubscribe);
+  }
+}
+
+export const forceFeed = new ForceFeed();
