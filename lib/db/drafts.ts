@@ -1,0 +1,80 @@
+import type { Recorder } from '@/lib/measure/recorder';
+import type { Trace } from '@/lib/measure/trace';
+import { type Draft, draftSchema } from '@/types/draft';
+
+import type { Area } from './disk';
+import type { Entries } from './entries';
+import { inTurn } from './inTurn';
+
+const FOLDER = 'drafts/';
+const AFTER_CUT = '.cut';
+const INDEX_DIGITS = 8;
+
+/**
+ * Unsaved sessions. Samples are added in chunks that are never rewritten, so a write late in a session costs
+ * what an early one does. A chunk is named by its first sample and holds float64 times, then forces.
+ */
+export class Drafts {
+  private readonly alone = inTurn();
+  private readonly written = new Map<string, { draft?: Draft; samples: number }>();
+
+  constructor(
+    private readonly files: Area<Uint8Array>,
+    private readonly entries: Entries,
+  ) {}
+
+  /** Writes what is new. What a failed write missed is written by the next one. */
+  write(draft: Draft, trace: Trace): Promise<void> {
+    const { id } = draft.start;
+    return this.alone(async () => {
+      const written = this.written.get(id) ?? { samples: 0 };
+      this.written.set(id, written);
+      if (written.draft !== draft) await this.entries.set([[FOLDER + id, draft]]);
+      written.draft = draft;
+      const { length } = trace;
+      for (const to of [...trace.cuts, length]) {
+        const from = written.samples;
+        if (to <= from) continue;
+        const name = String(from).padStart(INDEX_DIGITS, '0') + (trace.cuts.has(from) ? AFTER_CUT : '');
+        await this.files.write([[`${FOLDER}${id}/${name}`, chunkOf(trace, from, to)]]);
+        written.samples = to;
+      }
+    });
+  }
+
+  list(): Promise<Draft[]> {
+    return this.alone(() => this.entries.getFolder(FOLDER, draftSchema));
+  }
+
+  /** Plays a draft into a fresh recorder. A rep that a crash cut short comes back as interrupted. */
+  async replay(draft: Draft, recorder: Recorder): Promise<void> {
+    const keys = (await this.files.list(`${FOLDER}${draft.start.id}/`)).sort();
+    for (const [i, chunk] of (await this.files.read(keys)).entries()) {
+      if (keys[i]!.endsWith(AFTER_CUT)) recorder.cut();
+      const count = (chunk?.length ?? 0) / (2 * Float64Array.BYTES_PER_ELEMENT);
+      // A damaged chunk leaves a hole, and the rest still opens.
+      if (!chunk || !Number.isInteger(count)) continue;
+      const values = new Float64Array(chunk.slice().buffer);
+      recorder.push({ count, timeMs: values, kg: values.subarray(count) });
+    }
+    if (!draft.ended) recorder.cut();
+    recorder.end();
+    this.written.set(draft.start.id, { draft, samples: recorder.trace.length });
+  }
+
+  remove(id: string): Promise<void> {
+    return this.alone(async () => {
+      // A draft left with no samples has no reps, and is cleared away at the next start.
+      await this.files.clear(`${FOLDER}${id}/`);
+      await this.entries.texts.remove([FOLDER + id]);
+      this.written.delete(id);
+    });
+  }
+}
+
+function chunkOf(trace: Trace, from: number, to: number): Uint8Array {
+  const values = new Float64Array(2 * (to - from));
+  for (let i = from; i < to; i++) values[i - from] = trace.msAt(i);
+  values.set(trace.kg.subarray(from, to), to - from);
+  return new Uint8Array(values.buffer);
+}

@@ -1,0 +1,116 @@
+import { max } from 'd3-array';
+
+import { standingBenchmarks } from '@/lib/training/benchmarks';
+import { type BestFlag, bestFlags, digestOf, topPeakKg } from '@/lib/training/bests';
+import type { Period } from '@/lib/training/dates';
+import { handsOf } from '@/lib/training/exercises';
+import { perHand } from '@/lib/training/perHand';
+import { type ReviewedRep, reviewReps, validReps } from '@/lib/training/scoring';
+import type { Benchmark } from '@/types/benchmark';
+import type { PerHand } from '@/types/common';
+import type { SessionStart } from '@/types/draft';
+import type { ListedSession, Session } from '@/types/session';
+import type { Mode } from '@/types/setup';
+
+import type { AthleteData } from './athleteData';
+import { type Catalogue, monthOf } from './shelves';
+
+export interface SessionFilter extends Period {
+  mode: Mode | null;
+}
+
+export interface SessionPage {
+  sessions: ListedSession[];
+  /** The month to go on from, if any is left. */
+  nextMonth: string | null;
+}
+
+/** What the athlete did before in the same exercise, on the same grip and edge. */
+export interface LastTime {
+  reps: PerHand<ReviewedRep[]>;
+  bestPeakKg: PerHand<number>;
+}
+
+function newestFirst(sessions: ListedSession[]): ListedSession[] {
+  return sessions.sort((a, b) => b.startedAt - a.startedAt);
+}
+
+function monthsIn(catalogue: Catalogue, { from, to }: Period): string[] {
+  const [first, last] = [monthOf(Math.max(0, from)), monthOf(to)];
+  return Object.keys(catalogue)
+    .filter((month) => month >= first && month <= last)
+    .sort()
+    .reverse();
+}
+
+function matching(sessions: ListedSession[], { from, to, mode }: SessionFilter): ListedSession[] {
+  return newestFirst(
+    sessions.filter(
+      (each) => each.startedAt >= from && each.startedAt <= to && (!mode || each.mode === mode),
+    ),
+  );
+}
+
+export async function hasRealSession(data: AthleteData): Promise<boolean> {
+  return Object.values(await data.months()).some((digest) => digest.hasRealSession);
+}
+
+/** Reads whole months, newest first, until it has at least `size` sessions. */
+export async function sessionPage(
+  data: AthleteData,
+  filter: SessionFilter,
+  size: number,
+  fromMonth: string | null = null,
+): Promise<SessionPage> {
+  const months = monthsIn(await data.months(), filter).filter((month) => !fromMonth || month <= fromMonth);
+  const sessions: ListedSession[] = [];
+  while (months.length > 0 && sessions.length < size) {
+    sessions.push(...matching(await data.sessionsIn(months.splice(0, 1)), filter));
+  }
+  return { sessions, nextMonth: months[0] ?? null };
+}
+
+export async function sessionsDuring(data: AthleteData, period: Period): Promise<ListedSession[]> {
+  return matching(await data.sessionsIn(monthsIn(await data.months(), period)), { ...period, mode: null });
+}
+
+/** Demo sessions count only while there is no real one. */
+export async function countingSessions(data: AthleteData, period: Period): Promise<ListedSession[]> {
+  const real = await hasRealSession(data);
+  return (await sessionsDuring(data, period)).filter((session) => !(session.demo && real));
+}
+
+export async function countingBenchmarks(data: AthleteData): Promise<Benchmark[]> {
+  return standingBenchmarks(await data.benchmarks(), await hasRealSession(data));
+}
+
+export async function bestFlagsOf(data: AthleteData, session: Session): Promise<BestFlag[]> {
+  if (session.demo && (await hasRealSession(data))) return [];
+  const month = monthOf(session.startedAt);
+  const sameMonth = (await data.sessionsIn([month])).filter((other) => other.startedAt < session.startedAt);
+  const before = Object.entries(await data.months()).flatMap(([other, digest]) =>
+    other < month ? digest : [],
+  );
+  return bestFlags(session, [...before, digestOf(sameMonth)]);
+}
+
+export async function lastTimeOf(data: AthleteData, start: SessionStart): Promise<LastTime> {
+  const catalogue = await data.months();
+  const before = { from: 0, to: start.startedAt - 1, mode: null };
+  const reps: LastTime['reps'] = {};
+  for (const hand of handsOf(start.hand)) {
+    for (const month of monthsIn(catalogue, before).filter((each) =>
+      topPeakKg(catalogue[each]!, start, hand),
+    )) {
+      const sessions = matching(await data.sessionsIn([month]), before);
+      const last = sessions.find((session) => topPeakKg(digestOf([session]), start, hand));
+      if (!last) continue;
+      // Reps from another phone may be out of reach. The comparison is then left out.
+      const content = await data.content(last).catch(() => null);
+      reps[hand] = validReps(reviewReps(content?.reps ?? [], last.corrections), hand);
+      break;
+    }
+  }
+  const digests = Object.values(catalogue);
+  return { reps, bestPeakKg: perHand((hand) => max(digests, (digest) => topPeakKg(digest, start, hand))) };
+}

@@ -1,0 +1,89 @@
+import { type AccountState, accountStateSchema } from '@/types/preferences';
+import { type Collection, COLLECTIONS, type Operation, type ServerDoc } from '@/types/sync';
+
+import { Contents } from './contents';
+import { accountDisk, type Disk } from './disk';
+import { Drafts } from './drafts';
+import { Entries } from './entries';
+import { Outbox } from './outbox';
+import { StoredValue } from './storedValue';
+import { Table } from './table';
+
+/** Everything that one account keeps on this phone. */
+export class LocalStore {
+  readonly entries: Entries;
+  readonly outbox: Outbox;
+  readonly contents: Contents;
+  readonly drafts: Drafts;
+  readonly state: StoredValue<AccountState>;
+  readonly tables: { [C in Collection]: Table<C> };
+  private readonly listeners = new Set<() => void>();
+
+  private constructor(
+    { texts, files }: Disk,
+    readonly uid: string,
+    readonly newId: () => string,
+  ) {
+    this.entries = new Entries(texts);
+    this.outbox = new Outbox(this.entries, () => this.announce());
+    this.contents = new Contents(files, this.entries);
+    this.drafts = new Drafts(files, this.entries);
+    this.state = new StoredValue(this.entries, 'state', accountStateSchema);
+    this.tables = Object.fromEntries(
+      COLLECTIONS.map((name) => [name, new Table(this.entries, this.outbox, name)]),
+    ) as LocalStore['tables'];
+  }
+
+  static async open(disk: Disk, uid: string, newId: () => string): Promise<LocalStore> {
+    const store = new LocalStore(accountDisk(disk, uid), uid, newId);
+    await Promise.all([store.outbox.load(), store.state.load()]);
+    return store;
+  }
+
+  static async erase(disk: Disk, uid: string): Promise<void> {
+    const { texts, files } = accountDisk(disk, uid);
+    await Promise.all([texts.clear(''), files.clear('')]);
+  }
+
+  subscribe(listener: () => void): () => void {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  }
+
+  commit(athleteId: string, changes: Operation['changes']): Promise<void> {
+    return this.outbox.add({ id: this.newId(), athleteId, changes });
+  }
+
+  /** Takes in what the server says. It is safe to repeat. */
+  async absorb(docs: Omit<ServerDoc, 'editIds'>[]): Promise<void> {
+    for (const collection of COLLECTIONS) {
+      const ofCollection = docs.filter((doc) => doc.collection === collection);
+      if (ofCollection.length === 0) continue;
+      const deletedIds = ofCollection.filter((doc) => !doc.record).map((doc) => doc.id);
+      if (collection === 'athleteProfiles') for (const id of deletedIds) await this.forgetAthlete(id);
+      if (collection === 'sessions') await this.contents.remove(deletedIds);
+      await this.tables[collection].synced.absorb(ofCollection);
+    }
+    if (docs.length > 0) this.announce();
+  }
+
+  /** Drops pending operations for good, with the reps and traces that only they refer to. */
+  async abandon(operations: Operation[]): Promise<void> {
+    await this.outbox.remove(operations);
+    const subjects = operations.map(({ changes: [subject] }) => subject);
+    await this.contents.remove(subjects.filter(({ kind }) => kind === 'create').map(({ id }) => id));
+  }
+
+  private async forgetAthlete(athleteId: string): Promise<void> {
+    for (const collection of COLLECTIONS.filter((name) => name !== 'athleteProfiles')) {
+      const { synced } = this.tables[collection];
+      const records = await synced.buckets(athleteId, Object.keys(await synced.catalogue(athleteId)));
+      await this.absorb(records.map(({ id }) => ({ collection, id, record: null })));
+    }
+    await this.abandon(this.outbox.operations.filter((operation) => operation.athleteId === athleteId));
+  }
+
+  private announce(): void {
+    for (const listener of this.listeners) listener();
+  }
+}

@@ -1,0 +1,40 @@
+import { type Operation, operationSchema } from '@/types/sync';
+
+import type { Entries } from './entries';
+import { inTurn } from './inTurn';
+
+const FOLDER = 'outbox/';
+
+/** The pending queue. Adding to it is a single write, and that write is what saves. */
+export class Outbox {
+  /** Oldest first, by order of saving and never by the clock. */
+  operations: readonly Operation[] = [];
+  private readonly alone = inTurn();
+
+  constructor(
+    private readonly entries: Entries,
+    private readonly onChange: () => void,
+  ) {}
+
+  async load(): Promise<void> {
+    this.operations = (await this.entries.getFolder(FOLDER, operationSchema)).sort((a, b) => a.seq - b.seq);
+  }
+
+  add(unnumbered: Omit<Operation, 'seq'>): Promise<void> {
+    return this.alone(async () => {
+      const operation = operationSchema.parse({ ...unnumbered, seq: (this.operations.at(-1)?.seq ?? 0) + 1 });
+      await this.entries.set([[FOLDER + operation.id, operation]]);
+      this.operations = [...this.operations, operation];
+      this.onChange();
+    });
+  }
+
+  async remove(operations: Operation[]): Promise<void> {
+    // One by one, so that a crash never leaves an earlier operation without the later ones.
+    for (const { id } of operations) {
+      await this.entries.texts.remove([FOLDER + id]);
+      this.operations = this.operations.filter((operation) => operation.id !== id);
+    }
+    this.onChange();
+  }
+}
