@@ -1,0 +1,45 @@
+import { TimeoutError } from 'es-toolkit/error';
+import { withTimeout } from 'es-toolkit/promise';
+
+import { type Refusal, refusalSchema } from '@/types/account';
+
+const REQUEST_TIMEOUT_MS = 20_000;
+
+export type Failure =
+  | Refusal
+  | 'unreachable'
+  | 'serverError'
+  | 'denied'
+  | 'wrongCredentials'
+  | 'emailInUse'
+  | 'emailInvalid'
+  | 'passwordWeak';
+
+const FAILURES: Record<string, Failure> = {
+  'permission-denied': 'denied',
+  'invalid-argument': 'invalid',
+  unavailable: 'unreachable',
+  unknown: 'unreachable',
+  'functions/internal': 'unreachable',
+  'auth/network-request-failed': 'unreachable',
+  'auth/invalid-credential': 'wrongCredentials',
+  'auth/wrong-password': 'wrongCredentials',
+  'auth/user-not-found': 'wrongCredentials',
+  'auth/email-already-in-use': 'emailInUse',
+  'auth/invalid-email': 'emailInvalid',
+  'auth/weak-password': 'passwordWeak',
+  'auth/password-does-not-meet-requirements': 'passwordWeak',
+  'auth/too-many-requests': 'tooManyAttempts',
+};
+
+/** Puts any error from Firebase in the app's own terms. */
+export function failureOf(error: unknown): Failure {
+  if (error instanceof TimeoutError) return 'unreachable';
+  const { code, details } = Object(error) as { code?: string; details?: { reason?: unknown } };
+  return refusalSchema.safeParse(details?.reason).data ?? FAILURES[code ?? ''] ?? 'serverError';
+}
+
+/** On bad Wi-Fi a request neither fails nor finishes. One that timed out may still land. */
+export function inTime<T>(request: Promise<T>, timeoutMs: number = REQUEST_TIMEOUT_MS): Promise<T> {
+  return withTimeout(() => request, timeoutMs);
+}

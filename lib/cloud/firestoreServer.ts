@@ -1,0 +1,133 @@
+import { fromByteArray } from 'base64-js';
+import { uniqBy } from 'es-toolkit/array';
+import {
+  Bytes,
+  collection,
+  doc,
+  type DocumentData,
+  documentId,
+  getDoc,
+  getDocs,
+  limit,
+  orderBy,
+  query,
+  type QueryDocumentSnapshot,
+  runTransaction,
+  serverTimestamp,
+  startAfter,
+  Timestamp,
+  type Transaction,
+  where,
+} from 'firebase/firestore/lite';
+
+import { type Role, roleSchema } from '@/types/account';
+import { FORMAT_VERSION } from '@/types/common';
+import { repSchema } from '@/types/rep';
+import type { SessionContent } from '@/types/session';
+import { pathOf, type RecordAddress, type ServerDoc } from '@/types/sync';
+import { forceTraceSchema } from '@/types/trace';
+
+import { callFunction, firebase } from './firebase';
+import { resolve } from './resolve';
+import { PULL_PAGE_SIZE, type Server } from './server';
+import { recordIn } from './wire';
+
+function serverDoc({ collection: name, id }: RecordAddress, data: DocumentData): ServerDoc {
+  return { collection: name, id, record: recordIn(data), editIds: data.editIds ?? [] };
+}
+
+function put(transaction: Transaction, path: string, data: object): void {
+  transaction.set(doc(firebase().db, path), { ...data, updatedAt: serverTimestamp() });
+}
+
+function putContent(transaction: Transaction, { reps, trace }: SessionContent): void {
+  for (const rep of reps) put(transaction, `sessions/${rep.sessionId}/reps/${rep.id}`, rep);
+  put(transaction, `forceTraces/${trace.id}`, { ...trace, samples: Bytes.fromUint8Array(trace.samples) });
+}
+
+async function repDocs(sessionId: string, athleteId: string): Promise<QueryDocumentSnapshot[]> {
+  const reps = collection(firebase().db, `sessions/${sessionId}/reps`);
+  return (await getDocs(query(reps, where('athleteId', '==', athleteId)))).docs;
+}
+
+export function firestoreServer(uid: string): Server {
+  /** A function acts for whoever is signed in, which must be the account whose work this is. */
+  async function call<Result>(name: string, data: object): Promise<Result> {
+    const { auth } = firebase();
+    await auth.authStateReady();
+    if (auth.currentUser?.uid !== uid) throw new Error('Another account is signed in');
+    return callFunction(name, data);
+  }
+
+  return {
+    async role() {
+      const user = (await getDoc(doc(firebase().db, 'users', uid))).data();
+      return user && !user.deleting ? roleSchema.parse(user.role) : null;
+    },
+
+    register: async (role) => (await call<{ role: Role }>('registerAccount', { role })).role,
+
+    apply(operation, content) {
+      const { db } = firebase();
+      const { athleteId, changes } = operation;
+      const marker = { ownerUserId: uid, athleteId, formatVersion: FORMAT_VERSION, deleted: true };
+
+      async function attempt(transaction: Transaction): Promise<ServerDoc[]> {
+        const found = await Promise.all(
+          uniqBy(changes, pathOf).map(async (address) => {
+            const data = (await transaction.get(doc(db, pathOf(address)))).data();
+            return data ? [serverDoc(address, data)] : [];
+          }),
+        );
+        const { all, changed } = resolve(operation, found.flat());
+        for (const each of changed) {
+          const { id, record, editIds } = each;
+          put(transaction, pathOf(each), record ? { ...record, editIds } : { ...marker, id });
+          if (record || each.collection !== 'sessions') continue;
+          for (const rep of await repDocs(id, athleteId)) transaction.delete(rep.ref);
+          transaction.delete(doc(db, 'forceTraces', id));
+        }
+        if (content && changed.length > 0) putContent(transaction, content);
+        return all;
+      }
+
+      // Retrying is the queue's job, which backs off and keeps the order.
+      return runTransaction(db, attempt, { maxAttempts: 1 });
+    },
+
+    submit: ({ trace, ...rest }) =>
+      call('submitAthleteSession', { ...rest, trace: { ...trace, samples: fromByteArray(trace.samples) } }),
+
+    async changesAfter(name, { atUs, id }) {
+      const at = new Timestamp(Math.floor(atUs / 1e6), (atUs % 1e6) * 1000);
+      const { docs } = await getDocs(
+        query(
+          collection(firebase().db, name),
+          where('ownerUserId', '==', uid),
+          orderBy('updatedAt'),
+          orderBy(documentId()),
+          id ? startAfter(at, id) : startAfter(at),
+          limit(PULL_PAGE_SIZE),
+        ),
+      );
+      return docs.map((snapshot) => {
+        const data = snapshot.data();
+        const { seconds, nanoseconds } = data.updatedAt as Timestamp;
+        const changedAtUs = seconds * 1e6 + Math.floor(nanoseconds / 1000);
+        return { ...serverDoc({ collection: name, id: snapshot.id }, data), atUs: changedAtUs };
+      });
+    },
+
+    async content({ id, athleteId }) {
+      const [reps, traceDoc] = await Promise.all([
+        repDocs(id, athleteId),
+        getDoc(doc(firebase().db, 'forceTraces', id)),
+      ]);
+      const trace = traceDoc.data() ?? {};
+      return {
+        reps: reps.map((rep) => repSchema.parse(recordIn(rep.data()))).sort((a, b) => a.index - b.index),
+        trace: forceTraceSchema.parse({ ...recordIn(trace), samples: trace.samples?.toUint8Array() }),
+      };
+    },
+  };
+}

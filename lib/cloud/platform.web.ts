@@ -1,0 +1,4 @@
+import { indexedDBLocalPersistence, type Persistence } from 'firebase/auth';
+
+export const authPersistence: Persistence = indexedDBLocalPersistence;
+export const TLS_ONLY: boolean = false;

@@ -1,0 +1,27 @@
+import type { Role } from '@/types/account';
+import type { Session, SessionBundle, SessionContent } from '@/types/session';
+import type { Collection, Operation, ServerDoc } from '@/types/sync';
+
+export const PULL_PAGE_SIZE = 300;
+
+/** A place in a collection's order of changes. With no id, it lies after every change of that instant. */
+export interface ChangeMark {
+  atUs: number;
+  id?: string;
+}
+
+export type ChangedDoc = ServerDoc & ChangeMark;
+
+/** What sync needs from the server, for one account. Any call may hang, so callers set their own limit. */
+export interface Server {
+  /** Null for an account that is not registered, or is being deleted. */
+  role(): Promise<Role | null>;
+  /** Returns the role that stands, which is the first one ever registered. */
+  register(role: Role): Promise<Role>;
+  /** Applies an operation at most once, and returns its documents as they then stand. */
+  apply(operation: Operation, content: SessionContent | null): Promise<ServerDoc[]>;
+  /** Hands over a session recorded for a linked athlete. */
+  submit(bundle: SessionBundle): Promise<void>;
+  changesAfter(collection: Collection, mark: ChangeMark): Promise<ChangedDoc[]>;
+  content(session: Session): Promise<SessionContent>;
+}

@@ -1,0 +1,8 @@
+import { omit } from 'es-toolkit/object';
+
+import type { ServerDoc } from '@/types/sync';
+
+/** The record in a Firestore document, without what only sync needs. Null for a deletion marker. */
+export function recordIn(data: Record<string, unknown>): ServerDoc['record'] {
+  return data.deleted ? null : omit(data, ['updatedAt', 'editIds']);
+}

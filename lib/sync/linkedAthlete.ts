@@ -1,0 +1,62 @@
+import { groupBy, unionBy } from 'es-toolkit/array';
+import { noop } from 'es-toolkit/function';
+import { mapValues } from 'es-toolkit/object';
+
+import { type LinkedRecords, watchAthlete } from '@/lib/cloud/coaching';
+import { inTime } from '@/lib/cloud/failure';
+import type { AthleteData } from '@/lib/db/athleteData';
+import { monthOf } from '@/lib/db/shelves';
+import { digestOf } from '@/lib/training/bests';
+import type { ListedSession } from '@/types/session';
+
+export interface LinkedAthlete extends AthleteData {
+  close(): void;
+}
+
+/** A linked athlete's records, live and in memory only, together with the coach's `unsent` recordings of them. */
+export function followAthlete(
+  athleteId: string,
+  unsent: AthleteData,
+  events: { onChange(): void; onCutOff(): void },
+): LinkedAthlete {
+  let records: Partial<LinkedRecords> = {};
+  let close = noop;
+  const loaded = new Promise<void>((resolve, reject) => {
+    close = watchAthlete(athleteId, {
+      next(change) {
+        records = { ...records, ...change };
+        if (!records.profiles || !records.sessions || !records.benchmarks) return;
+        resolve();
+        events.onChange();
+      },
+      error(error) {
+        reject(error);
+        events.onCutOff();
+      },
+    });
+  });
+  loaded.catch(noop);
+
+  const current = (): Promise<LinkedRecords> => inTime(loaded).then(() => records as LinkedRecords);
+
+  async function sessions(): Promise<ListedSession[]> {
+    const pending = await unsent.sessionsIn(Object.keys(await unsent.months()));
+    const synced = (await current()).sessions.map((each): ListedSession => ({ ...each, status: 'synced' }));
+    return unionBy(synced, pending, ({ id }) => id);
+  }
+
+  return {
+    close,
+    profile: async () => (await current()).profiles[0] ?? null,
+    months: async () =>
+      mapValues(
+        groupBy(await sessions(), ({ startedAt }) => monthOf(startedAt)),
+        digestOf,
+      ),
+    sessionsIn: async (months) =>
+      (await sessions()).filter(({ startedAt }) => months.includes(monthOf(startedAt))),
+    session: async (id) => (await sessions()).find((each) => each.id === id) ?? null,
+    content: unsent.content,
+    benchmarks: async () => unionBy((await current()).benchmarks, await unsent.benchmarks(), ({ id }) => id),
+  };
+}
