@@ -24,7 +24,8 @@ export const draftSchema = z.object({
   start: sessionStartSchema,
   /** Set when recording for somebody else. */
   athleteName: z.string().nullable(),
-  ended: z.boolean(),
+  /** The samples stop because the session was ended, not at a pause or a crash. */
+  endsWhole: z.boolean(),
   review: reviewSchema,
 });
 export type Draft = z.infer<typeof draftSchema>;

@@ -3,7 +3,7 @@ import { getReactNativePersistence, type Persistence } from 'firebase/auth';
 
 declare module 'firebase/auth' {
   // The React Native build exports it, but the published types leave it out.
-  export function getReactNativePersistence(storage: ReactNativeAsyncStorage): Persistence;
+  export function getReactNativePersistence(storage: typeof AsyncStorage): Persistence;
 }
 
 export const authPersistence: Persistence = getReactNativePersistence(AsyncStorage);

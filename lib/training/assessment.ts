@@ -4,7 +4,7 @@ import type { Benchmark } from '@/types/benchmark';
 import type { Setup } from '@/types/setup';
 
 import { choiceFor, defaultSetup, EXERCISES, handsOf } from './exercises';
-import { perHand, shareOf } from './perHand';
+import { shareOf, valuesByHand } from './perHand';
 import { estimatedLengthS } from './routine';
 import { sessionStart } from './session';
 
@@ -43,9 +43,7 @@ export function nextPart(
   if (finished.testType === 'hold80') return null;
   const afterMax = finished.testType === 'maxPull';
   const testType = afterMax ? assessmentParts(gaugeGivesRfd)[1]! : 'hold80';
-  const maxKg = afterMax
-    ? perHand((hand) => results.find((result) => result.hand === hand)?.value)
-    : finished.maxKg;
+  const maxKg = afterMax ? valuesByHand(results) : finished.maxKg;
   const hand =
     testType === 'hold80' ? choiceFor(handsOf(finished.hand).filter((each) => each in maxKg)) : finished.hand;
   if (!hand) return null;

@@ -28,3 +28,7 @@ export function imbalanceOf({ left, right }: PerHand<number>): { weaker: Hand; p
   const percent = (Math.abs(left - right) / Math.max(left, right)) * 100;
   return { weaker: left < right ? 'left' : 'right', percent };
 }
+
+export function valuesByHand(results: { hand: Hand; value: number }[]): PerHand<number> {
+  return perHand((hand) => results.find((result) => result.hand === hand)?.value);
+}

@@ -9,7 +9,7 @@ import type { Session } from '@/types/session';
 import { isDueForRetest, latestPerHand } from './benchmarks';
 import { dayOf } from './dates';
 import { choiceFor, defaultSetup, handsOf } from './exercises';
-import { perHand, shareOf } from './perHand';
+import { shareOf, valuesByHand } from './perHand';
 
 const WEEKS = [
   { share: 0.7, guidance: 'base' },
@@ -33,7 +33,7 @@ export function planBasis(usable: Benchmark[], now: number): Benchmark[] {
 export function createPlan(id: string, basis: Benchmark[], now: number): { plan: Plan; items: PlanItem[] } {
   const { ownerUserId, athleteId, grip, edgeMm } = basis[0]!;
   const shared = { ownerUserId, athleteId, formatVersion: FORMAT_VERSION } as const;
-  const maxKg = perHand((hand) => basis.find((mark) => mark.hand === hand)?.value);
+  const maxKg = valuesByHand(basis);
   const setup = { ...defaultSetup('coach'), hand: choiceFor(basis.map((mark) => mark.hand))!, grip, edgeMm };
   return {
     plan: {

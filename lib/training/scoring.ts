@@ -24,7 +24,7 @@ export function countedReps(reps: ReviewedRep[], hand?: Hand): ReviewedRep[] {
   return reps.filter((rep) => !rep.excluded && (!hand || rep.hand === hand));
 }
 
-export function validReps(reps: ReviewedRep[], hand: Hand): ReviewedRep[] {
+export function validReps(reps: ReviewedRep[], hand?: Hand): ReviewedRep[] {
   return countedReps(reps, hand).filter((rep) => rep.valid);
 }
 

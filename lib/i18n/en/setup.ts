@@ -1,1 +1,21 @@
-export const setup = {} as const;
+export const setup = {
+  hand: 'Hand',
+  grip: 'Grip',
+  edge: 'Edge (mm)',
+  addedLoad: 'Added load ({{unit}})',
+  addedLoadHint: 'A label only. It is never added to force.',
+  reps: 'Reps',
+  rest: 'Rest (s)',
+  perHand: 'Reps and rest count for each hand.',
+  duration: 'Target duration (s)',
+  threshold: 'Threshold ({{unit}})',
+  handThreshold: '{{hand}} threshold ({{unit}})',
+  shareOfMax: 'Share of current max',
+  noMax: 'Take Max Pull on this grip and edge to set it as a share of your max.',
+  repeaters: 'Repeaters: 7 s on, 3 s off',
+  start: 'Start',
+  connect: 'Connect a gauge',
+  overCap:
+    'This would pass the 30 min limit, where recording ends by itself. Choose fewer reps or less rest.',
+  notZero: 'The gauge is not at zero. Unload it and press Tare.',
+} as const;

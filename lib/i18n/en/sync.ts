@@ -1,1 +1,20 @@
-export const sync = {} as const;
+export const sync = {
+  status: { syncPending: 'Pending', synced: 'Synced' },
+  offline: 'Offline',
+  pending_one: '1 item waiting to upload',
+  pending_other: '{{count}} items waiting to upload',
+  attention: 'Some data needs your attention',
+  failedTitle: 'Saved on this phone, not uploaded yet',
+  title: 'Uploads',
+  allDoneTitle: 'Everything is uploaded',
+  allDoneText: 'What you save with no signal waits here, and uploads by itself.',
+  waitingText: 'Safe on this phone. Uploading goes on by itself when the server can be reached.',
+  uploadNow: 'Upload now',
+  refusedChange: 'A change could not be uploaded',
+  discardTitle: 'Discard it?',
+  discardText: 'It exists only on this phone. This cannot be undone.',
+  asideTitle_one: '1 record could not be read',
+  asideTitle_other: '{{count}} records could not be read',
+  asideText:
+    'What was found is kept, untouched, and everything else opens as usual. Export it to have it looked at.',
+} as const;

@@ -1,0 +1,74 @@
+import { extent } from 'd3-array';
+import { scaleTime } from 'd3-scale';
+import { millisecondsInDay } from 'date-fns/constants';
+import { Fragment, type ReactNode } from 'react';
+
+import { dateLabel } from '@/lib/format/labels';
+import type { Period } from '@/lib/training/dates';
+import type { Quantity } from '@/lib/training/metrics';
+import { handEntries } from '@/lib/training/perHand';
+import type { PerHand } from '@/types/common';
+
+import { ChartFrame, type XAxis } from './ChartFrame';
+import { Band, HandStroke, Stroke } from './marks';
+
+const MOST_DOTS = 40;
+/** Room above and below, so that a small change does not fill the chart. */
+const PADDING = 0.1;
+
+export interface TrendPoint {
+  at: number;
+  value: number;
+}
+
+interface TrendChartProps {
+  description: string;
+  /** Oldest first. */
+  lines: PerHand<TrendPoint[]>;
+  period: Period;
+  quantity: Quantity;
+  unitLabel?: string;
+  bands?: PerHand<[low: number, high: number]>;
+}
+
+function dateAxis({ from, to }: Period): XAxis {
+  const style = to - from > 200 * millisecondsInDay ? 'shortMonth' : 'shortDay';
+  return {
+    domain: [from, to],
+    label: (at) => dateLabel(at, style),
+    ticks(count) {
+      const ticks = scaleTime([from, to], [0, 1]).ticks(count).map(Number);
+      return ticks.filter((_, i) => i % Math.ceil(ticks.length / count) === 0);
+    },
+  };
+}
+
+/** Values over dates, a line for each hand. */
+export function TrendChart({ lines, period, bands = {}, ...frame }: TrendChartProps): ReactNode {
+  const values = Object.values(lines).flatMap((points) => points.map((point) => point.value));
+  const [low = 0, high = 0] = extent([...values, ...Object.values(bands).flat()]);
+  const top = frame.quantity === 'score' ? 100 : high * (1 + PADDING) || 1;
+  return (
+    <ChartFrame {...frame} className="h-44" xAxis={dateAxis(period)} yDomain={[low * (1 - PADDING), top]}>
+      {(plot) =>
+        handEntries(lines).map(([hand, points]) => {
+          const spots = points.map(({ at, value }) => `${plot.x(at).toFixed(1)} ${plot.y(value).toFixed(1)}`);
+          const dots = spots.length > MOST_DOTS ? spots.slice(-1) : spots;
+          const band = bands[hand];
+          return (
+            <Fragment key={hand}>
+              {band && <Band plot={plot} low={band[0]} high={band[1]} tone={`hand-${hand}`} />}
+              <HandStroke hand={hand} d={`M${spots.join('L')}`} />
+              <Stroke
+                tone={`hand-${hand}`}
+                d={dots.map((spot) => `M${spot}h0.1`).join('')}
+                strokeWidth={7}
+                strokeLinecap="round"
+              />
+            </Fragment>
+          );
+        })
+      }
+    </ChartFrame>
+  );
+}

@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import { TextInput, type TextInputProps, View } from 'react-native';
+
+import { useColors } from '@/lib/theme/useColors';
+
+import { classes } from './classes';
+import { Text } from './Text';
+
+export function FieldMessage({ error, hint }: { error?: string; hint?: string }): ReactNode {
+  if (!error) return hint ? <Text kind="quiet">{hint}</Text> : null;
+  return (
+    <Text role="alert" kind="quiet" className="text-danger">
+      {error}
+    </Text>
+  );
+}
+
+type TextFieldProps = TextInputProps & { label: string; error?: string; hint?: string };
+
+export function TextField({ label, error, hint, className, ...input }: TextFieldProps): ReactNode {
+  return (
+    <View className="gap-2">
+      <Text kind="label">{label}</Text>
+      <TextInput
+        aria-label={label}
+        placeholderTextColor={useColors()('quiet')}
+        className={classes(
+          'min-h-12 rounded-md border bg-background px-3 py-2 font-regular text-[16px] text-foreground',
+          error ? 'border-danger' : 'border-field',
+          className,
+        )}
+        {...input}
+      />
+      <FieldMessage error={error} hint={hint} />
+    </View>
+  );
+}
+
+type FormTextProps = TextFieldProps & {
+  name: string;
+  /** Shown when the form's schema refuses the text. */
+  invalid: string;
+};
+
+/** A text field of the surrounding form. */
+export function FormText({ name, invalid, error, ...props }: FormTextProps): ReactNode {
+  const { field, fieldState } = useController({ name });
+  const { value, onChange, onBlur } = field;
+  return (
+    <TextField
+      value={value}
+      onChangeText={onChange}
+      onBlur={onBlur}
+      error={fieldState.error ? invalid : error}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,44 @@
+import { format } from 'date-fns/format';
+
+import { t } from '@/lib/i18n';
+import { exerciseIdOf } from '@/lib/training/exercises';
+import { imbalanceOf } from '@/lib/training/perHand';
+import type { PerHand, Placement } from '@/types/common';
+import type { Session } from '@/types/session';
+
+import { percent } from './numbers';
+
+type DateStyle = 'day' | 'shortDay' | 'weekday' | 'month' | 'shortMonth' | 'moment' | 'fullMoment';
+
+export function dateLabel(date: number | Date, style: DateStyle = 'day'): string {
+  return format(date, t(`common.dates.${style}`));
+}
+
+/** Minutes and seconds, such as 2:05. */
+export function clockLabel(seconds: number): string {
+  return `${Math.floor(seconds / 60)}:${String(Math.floor(seconds % 60)).padStart(2, '0')}`;
+}
+
+export function lengthLabel(seconds: number): string {
+  return t('common.aboutMinutes', { count: Math.max(1, Math.round(seconds / 60)) });
+}
+
+export function placementLabel({ grip, edgeMm }: Placement): string {
+  return t('common.placement', { grip: t(`common.grips.${grip}`), edgeMm });
+}
+
+export function exerciseLabel(session: Pick<Session, 'mode' | 'testType'>): string {
+  return t(`common.exercises.${exerciseIdOf(session)}`);
+}
+
+export function imbalanceLabel(values: PerHand<number>): string | null {
+  const imbalance = imbalanceOf(values);
+  if (!imbalance) return null;
+  if (imbalance.percent < 0.05) return t('metrics.handsLevel');
+  const key = imbalance.weaker === 'left' ? 'metrics.leftLower' : 'metrics.rightLower';
+  return t(key, { percent: percent(imbalance.percent, 1) });
+}
+
+export function joinFacts(...facts: (string | null | false | undefined)[]): string {
+  return facts.filter(Boolean).join(' · ');
+}

@@ -1,0 +1,29 @@
+import { QueryClient } from '@tanstack/react-query';
+
+/** Queries read the phone's own disk, so they run offline, and go stale only when something says so. */
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    queries: { networkMode: 'always', staleTime: Infinity, retry: false, structuralSharing: false },
+    mutations: { networkMode: 'always', gcTime: 0 },
+  },
+});
+
+export type AthleteTopic =
+  | 'profile'
+  | 'sessions'
+  | 'session'
+  | 'assessment'
+  | 'bests'
+  | 'lastTime'
+  | 'progress'
+  | 'benchmarks'
+  | 'plan';
+
+export const queryKeys = {
+  records: ['records'],
+  athlete: (athleteId: string) => ['records', 'athlete', athleteId],
+  managedAthletes: ['records', 'managedAthletes'],
+  setAside: ['records', 'setAside'],
+  latestLinkedTests: ['latestLinkedTests'],
+  unsavedRun: ['unsavedRun'],
+} as const;

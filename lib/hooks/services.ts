@@ -1,0 +1,72 @@
+import { noop } from 'es-toolkit/function';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+
+import { watchOnline } from '@/lib/platform/connectivity';
+import { watchForeground } from '@/lib/platform/foreground';
+import { useAccount } from '@/stores/account';
+import { useLinkedAthletes, watchLinkedAthletes } from '@/stores/athletes';
+import { connectRemembered, disconnect, reconnect, useConnection } from '@/stores/connection';
+import { relayCues } from '@/stores/live/cues';
+import { shelveRun } from '@/stores/live/recording';
+import { useLive } from '@/stores/live/state';
+
+import { queryClient, queryKeys } from './queries';
+
+const syncNow = (): void => void useAccount.getState().account?.syncer.sync();
+
+/** A first read that is still under way may be about to return what has just changed, so it starts again too. */
+async function reread(queryKey: readonly string[]): Promise<void> {
+  await queryClient.cancelQueries({ queryKey });
+  await queryClient.invalidateQueries({ queryKey });
+}
+
+function followAccount(): void {
+  let stopWatchingLinks = noop;
+  useAccount.subscribe(({ account, role, revision, pendingCount }, before) => {
+    if (account !== before.account) {
+      shelveRun();
+      queryClient.clear();
+      if (account) connectRemembered();
+      else disconnect();
+    } else if (revision !== before.revision) {
+      void reread(queryKeys.records);
+    } else if (pendingCount === 0 && before.pendingCount > 0) {
+      void reread(queryKeys.latestLinkedTests);
+    }
+    if (account === before.account && role === before.role) return;
+    stopWatchingLinks();
+    stopWatchingLinks = account && role === 'coach' ? watchLinkedAthletes(account.uid) : noop;
+  });
+}
+
+function followLinkedAthletes(): void {
+  useLinkedAthletes.subscribe(({ links, revision }, before) => {
+    if (revision !== before.revision) void reread(queryKeys.records);
+    for (const { id, athleteId } of before.links ?? []) {
+      if (links?.some((link) => link.id === id)) continue;
+      queryClient.removeQueries({ queryKey: queryKeys.athlete(athleteId) });
+      queryClient.removeQueries({ queryKey: [...queryKeys.latestLinkedTests, athleteId] });
+    }
+  });
+}
+
+function keepAwakeWhileRecording(): void {
+  (useLive.getState().guidance ? activateKeepAwakeAsync() : deactivateKeepAwake()).catch(noop);
+}
+
+/** Ties the stores to each other, to the query cache and to the phone, for as long as the app runs. */
+export function wireServices(): void {
+  followAccount();
+  followLinkedAthletes();
+  relayCues();
+  useLive.subscribe((now, before) => !now.guidance === !before.guidance || keepAwakeWhileRecording());
+  watchOnline((online) => online && syncNow());
+  watchForeground((inFront) => {
+    if (!inFront) return;
+    syncNow();
+    // A browser lets go of the wake lock when the tab is hidden.
+    keepAwakeWhileRecording();
+    // Android's permission prompt itself takes the app to the background and back.
+    if (useConnection.getState().problem !== 'permissionRefused') reconnect();
+  });
+}

@@ -1,0 +1,46 @@
+import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import type { AthleteData } from '@/lib/db/athleteData';
+import { countingBenchmarks } from '@/lib/db/history';
+import { usableOn } from '@/lib/training/benchmarks';
+import { athleteData } from '@/stores/athletes';
+import { useConnection } from '@/stores/connection';
+import type { Benchmark } from '@/types/benchmark';
+import type { AthleteProfile } from '@/types/profile';
+
+import { type AthleteTopic, queryKeys } from './queries';
+import { useSignedIn } from './useSignedIn';
+
+/** Asks something of an athlete's records. `about` holds whatever else the answer depends on. */
+export function useAthleteQuery<T>(
+  athleteId: string,
+  about: [AthleteTopic, ...unknown[]],
+  ask: (data: AthleteData) => Promise<T>,
+  { keepPrevious = false }: { keepPrevious?: boolean } = {},
+): UseQueryResult<T> {
+  const account = useSignedIn();
+  return useQuery({
+    queryKey: [...queryKeys.athlete(athleteId), ...about],
+    queryFn: () => ask(athleteData(account, athleteId)),
+    placeholderData: keepPrevious ? keepPreviousData : undefined,
+  });
+}
+
+export function useProfile(athleteId: string): UseQueryResult<AthleteProfile | null> {
+  return useAthleteQuery(athleteId, ['profile'], (data) => data.profile());
+}
+
+/** Newest first. */
+export function useBenchmarks(athleteId: string): UseQueryResult<Benchmark[]> {
+  return useAthleteQuery(athleteId, ['benchmarks'], countingBenchmarks);
+}
+
+/** With no gauge chosen nothing can be loaded yet, so demo results may still be shown. */
+export function useDemoAllowed(): boolean {
+  return useConnection(({ gauge }) => gauge?.demo ?? true);
+}
+
+/** The benchmarks that may set a load on the gauge in use. */
+export function useUsable(standing: Benchmark[]): Benchmark[] {
+  return usableOn(standing, useDemoAllowed());
+}

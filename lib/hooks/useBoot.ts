@@ -1,0 +1,30 @@
+import { useEffect, useState } from 'react';
+
+import { isCloudConfigured } from '@/lib/cloud/firebase';
+import { becomeSoleInstance } from '@/lib/platform/soleInstance';
+import { restoreAccount } from '@/stores/account';
+import { loadSettings } from '@/stores/settings';
+
+import { wireServices } from './services';
+
+export type Boot = 'starting' | 'otherTab' | 'unconfigured' | 'failed' | 'ready';
+
+let booting: Promise<Boot> | undefined;
+
+async function boot(onWaiting: () => void): Promise<Boot> {
+  if (!isCloudConfigured) return 'unconfigured';
+  await becomeSoleInstance(onWaiting);
+  await loadSettings();
+  wireServices();
+  await restoreAccount();
+  return 'ready';
+}
+
+/** Starts the app once. What it sets going outlives the screens, so a crash in one stops no recording. */
+export function useBoot(): Boot {
+  const [state, setState] = useState<Boot>('starting');
+  useEffect(() => {
+    (booting ??= boot(() => setState('otherTab'))).then(setState, () => setState('failed'));
+  }, []);
+  return state;
+}

@@ -1,0 +1,32 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { maxBy } from 'es-toolkit/array';
+
+import { countingSessions, hasRealSession } from '@/lib/db/history';
+import { periodOfDays } from '@/lib/training/dates';
+import { type PlanWeek, planWeeks } from '@/lib/training/plan';
+import type { Plan } from '@/types/plan';
+
+import { useAthleteQuery, useDemoAllowed } from './useAthlete';
+import { useSignedIn } from './useSignedIn';
+
+export interface CurrentPlan {
+  plan: Plan;
+  weeks: PlanWeek[];
+}
+
+/** The user's newest plan. One built on a demo lapses once there is a real gauge or a real session. */
+export function usePlan(): UseQueryResult<CurrentPlan | null> {
+  const { uid, store } = useSignedIn();
+  const demoAllowed = useDemoAllowed();
+  return useAthleteQuery(uid, ['plan', demoAllowed], async (data) => {
+    const demoCounts = demoAllowed && !(await hasRealSession(data));
+    const plans = (await store.tables.plans.list(uid)).filter(({ demo }) => demoCounts || !demo);
+    const plan = maxBy(plans, ({ createdAt }) => createdAt);
+    if (!plan) return null;
+    const items = (await store.tables.planItems.list(uid)).filter(({ planId }) => planId === plan.id);
+    return {
+      plan,
+      weeks: planWeeks(items, await countingSessions(data, periodOfDays(plan.startDate, null))),
+    };
+  });
+}

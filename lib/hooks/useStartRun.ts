@@ -1,0 +1,62 @@
+import { noop } from 'es-toolkit/function';
+import { router } from 'expo-router';
+
+import { currentMaxKg, usableOn } from '@/lib/training/benchmarks';
+import { sessionStart } from '@/lib/training/session';
+import { useConnection } from '@/stores/connection';
+import { startRun } from '@/stores/live/recording';
+import type { TestType } from '@/types/common';
+import type { Mode, Setup } from '@/types/setup';
+
+import { useBenchmarks, useProfile } from './useAthlete';
+import { useSignedIn } from './useSignedIn';
+
+export interface RunRequest {
+  mode: Mode;
+  setup: Setup;
+  testType?: TestType;
+  planItemId?: string;
+  assessment?: boolean;
+  warmUp?: boolean;
+}
+
+const setupKey = (athleteId: string, mode: Mode): string => `${athleteId}/${mode}`;
+
+export function useLastSetup(athleteId: string, mode: Mode): Setup | undefined {
+  return useSignedIn().store.state.value.setups[setupKey(athleteId, mode)];
+}
+
+/** Null until there is a gauge, and the athlete's profile and benchmarks are at hand. */
+export function useStartRun(athleteId: string): ((request: RunRequest) => void) | null {
+  const { uid, store } = useSignedIn();
+  const profile = useProfile(athleteId).data;
+  const benchmarks = useBenchmarks(athleteId).data;
+  const gauge = useConnection((state) => (state.status === 'connected' ? state.gauge : null));
+  if (!profile || !benchmarks || !gauge) return null;
+
+  return ({ mode, setup, testType, planItemId, assessment, warmUp = false }) => {
+    const start = sessionStart({
+      ...setup,
+      id: store.newId(),
+      ownerUserId: profile.ownerUserId,
+      athleteId,
+      mode,
+      testType: testType ?? null,
+      planItemId: planItemId ?? null,
+      assessmentId: assessment ? store.newId() : null,
+      maxKg: currentMaxKg(usableOn(benchmarks, gauge.demo), setup),
+      startedAt: Date.now(),
+      bodyWeightKg: profile.bodyWeightKg,
+      gaugeKind: gauge.kind,
+      recordedByUserId: uid,
+      demo: gauge.demo,
+    });
+    if (profile.ownerUserId === uid) {
+      store.state
+        .update({ setups: { ...store.state.value.setups, [setupKey(athleteId, mode)]: setup } })
+        .catch(noop);
+    }
+    startRun(store, { start, athleteName: athleteId === uid ? null : profile.name }, warmUp);
+    router.replace('/live');
+  };
+}

@@ -1,0 +1,9 @@
+import { startOfDay } from 'date-fns/startOfDay';
+import { useSyncExternalStore } from 'react';
+
+import { watchForeground } from '@/lib/platform/foreground';
+
+/** The start of the local day, read again on each render and on coming back to the app. */
+export function useToday(): number {
+  return useSyncExternalStore(watchForeground, () => +startOfDay(Date.now()));
+}

@@ -1,0 +1,51 @@
+import { noop, once } from 'es-toolkit/function';
+import { mapValues } from 'es-toolkit/object';
+import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
+import {
+  impactAsync,
+  ImpactFeedbackStyle,
+  notificationAsync,
+  NotificationFeedbackType,
+  selectionAsync,
+} from 'expo-haptics';
+
+import alert from '@/assets/sounds/alert.wav';
+import done from '@/assets/sounds/done.wav';
+import paused from '@/assets/sounds/paused.wav';
+import pull from '@/assets/sounds/pull.wav';
+import ready from '@/assets/sounds/ready.wav';
+import release from '@/assets/sounds/release.wav';
+import rest from '@/assets/sounds/rest.wav';
+import switchHands from '@/assets/sounds/switch.wav';
+import tick from '@/assets/sounds/tick.wav';
+import type { Phase } from '@/lib/training/pacer';
+
+export type Signal = Phase | 'tick' | 'alert' | 'done';
+
+const SIGNALS: Record<Signal, [sound: number, haptic: () => Promise<void>]> = {
+  ready: [ready, () => impactAsync(ImpactFeedbackStyle.Medium)],
+  pull: [pull, () => impactAsync(ImpactFeedbackStyle.Heavy)],
+  release: [release, () => impactAsync(ImpactFeedbackStyle.Rigid)],
+  rest: [rest, () => impactAsync(ImpactFeedbackStyle.Soft)],
+  switch: [switchHands, () => notificationAsync(NotificationFeedbackType.Warning)],
+  paused: [paused, () => impactAsync(ImpactFeedbackStyle.Light)],
+  tick: [tick, selectionAsync],
+  alert: [alert, () => notificationAsync(NotificationFeedbackType.Error)],
+  done: [done, () => notificationAsync(NotificationFeedbackType.Success)],
+};
+
+const players = once(() => {
+  setAudioModeAsync({ interruptionMode: 'mixWithOthers', playsInSilentMode: true }).catch(noop);
+  return mapValues(SIGNALS, ([sound]) => createAudioPlayer(sound, { keepAudioSessionActive: true }));
+});
+
+/** A cue that fails to play must not disturb the recording. */
+export function giveSignal(signal: Signal, withSound: boolean): void {
+  SIGNALS[signal][1]().catch(noop);
+  if (!withSound) return;
+  const player = players()[signal];
+  player
+    .seekTo(0)
+    .then(() => player.play())
+    .catch(noop);
+}

@@ -1,0 +1,170 @@
+import { noop } from 'es-toolkit/function';
+import { delay } from 'es-toolkit/promise';
+import { create } from 'zustand';
+
+import { forceFeed } from '@/lib/bluetooth/forceFeed';
+import { GaugeLink } from '@/lib/bluetooth/gaugeLink';
+import { radio } from '@/lib/bluetooth/radio';
+import { simulated } from '@/lib/bluetooth/simulated';
+import { type GaugeProblem, problemOf } from '@/lib/bluetooth/transport';
+import { inTurn } from '@/lib/db/inTurn';
+import { driverOf } from '@/lib/gauges';
+import type { GaugeMessage } from '@/lib/gauges/driver';
+import { isFastEnoughForRfd } from '@/lib/measure/rise';
+import { isInBackground } from '@/lib/platform/foreground';
+import type { Device, Gauge } from '@/types/device';
+
+import { changeSettings, useSettings } from './settings';
+
+const RETRY_FOR_S = 15;
+const RETRY_GAP_MS = 1000;
+
+interface ConnectionState extends Pick<Device, 'batteryPct' | 'firmware'> {
+  status: 'idle' | 'connecting' | 'connected' | 'reconnecting';
+  /** The gauge that the user wants. It stays through a lost link, and goes when they disconnect. */
+  gauge: Gauge | null;
+  problem: GaugeProblem | null;
+  retryLeftS: number;
+  lowBattery: boolean;
+  sampleHz: number | null;
+}
+
+const DISCONNECTED: ConnectionState = {
+  status: 'idle',
+  gauge: null,
+  problem: null,
+  retryLeftS: 0,
+  batteryPct: null,
+  firmware: null,
+  lowBattery: false,
+  sampleHz: null,
+};
+
+export const useConnection = create<ConnectionState>(() => DISCONNECTED);
+const { getState, setState } = useConnection;
+
+/** Android drops a link when a second attempt starts, so the radio does one thing at a time. */
+const alone = inTurn();
+let link: GaugeLink | null = null;
+/** Aborted when the user, or the clock, has moved on from what is being tried. */
+let intent = new AbortController();
+/** The gauge that the feed's zero belongs to. */
+let zeroedId: string | null = null;
+
+export const gaugeGivesRfd = ({ sampleHz }: ConnectionState): boolean =>
+  isFastEnoughForRfd(sampleHz ?? Infinity);
+
+async function closeLink(): Promise<void> {
+  await link?.close();
+  link = null;
+}
+
+function newIntent(): AbortSignal {
+  intent.abort();
+  intent = new AbortController();
+  void alone(closeLink);
+  return intent.signal;
+}
+
+function onMessage(message: GaugeMessage): void {
+  if (message.type === 'samples') forceFeed.push(message.batch);
+  else if (message.type === 'battery') setState({ batteryPct: message.percent });
+  else if (message.type === 'firmware') setState({ firmware: message.text });
+  else if (message.type === 'lowBattery') setState({ lowBattery: true });
+}
+
+/** A hole drags one window's rate down, so a gauge counts as slow only after a second opinion. */
+async function measureRate(signal: AbortSignal): Promise<void> {
+  const rates = [await forceFeed.measureRateHz(), await forceFeed.measureRateHz()];
+  if (!signal.aborted && rates.every((hz) => hz !== null)) setState({ sampleHz: Math.max(...rates) });
+}
+
+function attempt(gauge: Gauge, signal: AbortSignal): Promise<GaugeProblem | null> {
+  return alone(async () => {
+    const driver = driverOf(gauge.kind);
+    if (!driver || signal.aborted) return 'cannotConnect';
+    link = new GaugeLink(driver, {
+      onMessage: (message) => signal.aborted || onMessage(message),
+      onLost: () => signal.aborted || void keepTrying(gauge),
+    });
+    try {
+      await link.open(gauge.demo ? simulated : radio, gauge.id);
+    } catch (error) {
+      await closeLink();
+      return problemOf(error, 'cannotConnect');
+    }
+    if (signal.aborted) return null;
+    const { batteryPct, firmware, sampleHz } = getState();
+    setState({ status: 'connected', problem: null, sampleHz: sampleHz ?? driver.nominalHz });
+    changeSettings({ device: { ...gauge, batteryPct, firmware, lastConnectedAt: Date.now() } }).catch(noop);
+    void measureRate(signal);
+    return null;
+  });
+}
+
+async function keepTrying(gauge: Gauge): Promise<void> {
+  const signal = newIntent();
+  let problem: GaugeProblem | null = 'lost';
+  setState({ status: 'reconnecting', problem: null, retryLeftS: RETRY_FOR_S });
+
+  function giveUp(): void {
+    newIntent();
+    const outOfReach = problem === 'cannotConnect' || problem === 'nothingFound';
+    setState({ status: 'idle', problem: outOfReach ? 'lost' : problem });
+  }
+
+  const countdown = setInterval(() => {
+    setState(({ retryLeftS }) => ({ retryLeftS: retryLeftS - 1 }));
+    if (getState().retryLeftS <= 0) giveUp();
+  }, 1000);
+  signal.addEventListener('abort', () => clearInterval(countdown));
+
+  while (!signal.aborted) {
+    if (!isInBackground()) problem = await attempt(gauge, signal);
+    if (problem === null) break;
+    // Trying again would only ask for the permission again, or for a gauge the browser no longer knows.
+    if (!signal.aborted && (problem === 'permissionRefused' || problem === 'nothingFound')) giveUp();
+    await delay(RETRY_GAP_MS, { signal }).catch(noop);
+  }
+  clearInterval(countdown);
+}
+
+function want(gauge: Gauge): void {
+  if (zeroedId !== gauge.id) forceFeed.reset();
+  zeroedId = gauge.id;
+  setState({ ...DISCONNECTED, gauge });
+}
+
+export async function connect(gauge: Gauge): Promise<void> {
+  const signal = newIntent();
+  want(gauge);
+  setState({ status: 'connecting' });
+  const problem = await attempt(gauge, signal);
+  if (problem && !signal.aborted) setState({ status: 'idle', problem });
+}
+
+/** Looks again for the gauge that was last connected, by its id alone, unless the user disconnected it. */
+export function reconnect(): void {
+  const { status, gauge } = getState();
+  if (status === 'idle' && gauge && gauge.id === useSettings.getState().device?.id) void keepTrying(gauge);
+}
+
+export function connectRemembered(): void {
+  const { device } = useSettings.getState();
+  if (device) want(device);
+  reconnect();
+}
+
+export function disconnect(): void {
+  newIntent();
+  setState(DISCONNECTED);
+}
+
+export function forgetGauge(): Promise<void> {
+  disconnect();
+  return changeSettings({ device: null });
+}
+
+export function gaugeStepKg(): number {
+  return driverOf(getState().gauge?.kind ?? '')?.stepKg ?? 0;
+}
