@@ -16,6 +16,7 @@ import { LocalStore } from '@/lib/db/localStore';
 import { forgetSharedFiles } from '@/lib/platform/share';
 import { IDLE, Syncer, type SyncStatus } from '@/lib/sync/syncer';
 import type { Identity, Role } from '@/types/account';
+import type { Units } from '@/types/profile';
 import { pathOf } from '@/types/sync';
 
 import { changeSettings, useSettings } from './settings';
@@ -29,7 +30,8 @@ export interface Account extends Identity {
 interface Standing {
   role: Role | null;
   restored: boolean;
-  hasProfile: boolean;
+  /** From the user's own profile, so null until they have one. */
+  units: Units | null;
   /** Records with something to upload. */
   pendingCount: number;
 }
@@ -45,7 +47,7 @@ const SIGNED_OUT: AccountState = {
   account: null,
   role: null,
   restored: false,
-  hasProfile: false,
+  units: null,
   pendingCount: 0,
   sync: IDLE,
   revision: 0,
@@ -56,9 +58,9 @@ const { getState, setState } = useAccount;
 const alone = inTurn();
 
 async function standingOf({ state, tables, outbox, uid }: LocalStore): Promise<Standing> {
-  const hasProfile = (await tables.athleteProfiles.get(uid)) !== null;
+  const units = (await tables.athleteProfiles.get(uid))?.units ?? null;
   const subjects = new Set(outbox.operations.map(({ changes: [subject] }) => pathOf(subject)));
-  return { role: state.value.role, restored: state.value.restored, hasProfile, pendingCount: subjects.size };
+  return { role: state.value.role, restored: state.value.restored, units, pendingCount: subjects.size };
 }
 
 async function refreshStanding(store: LocalStore): Promise<void> {

@@ -2,6 +2,7 @@ import { extent } from 'd3-array';
 import { scaleTime } from 'd3-scale';
 import { millisecondsInDay } from 'date-fns/constants';
 import { Fragment, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { dateLabel } from '@/lib/format/labels';
 import type { Period } from '@/lib/training/dates';
@@ -10,21 +11,21 @@ import { handEntries } from '@/lib/training/perHand';
 import type { PerHand } from '@/types/common';
 
 import { ChartFrame, type XAxis } from './ChartFrame';
-import { Band, HandStroke, Stroke } from './marks';
+import { Band, HandLegend, HandStroke, Stroke } from './marks';
 
 const MOST_DOTS = 40;
 /** Room above and below, so that a small change does not fill the chart. */
 const PADDING = 0.1;
 
-export interface TrendPoint {
+interface TrendPoint {
   at: number;
   value: number;
 }
 
-interface TrendChartProps {
-  description: string;
+interface TrendChartProps<Point> {
   /** Oldest first. */
-  lines: PerHand<TrendPoint[]>;
+  lines: PerHand<Point[]>;
+  labelOf: (point: Point) => string;
   period: Period;
   quantity: Quantity;
   unitLabel?: string;
@@ -43,32 +44,58 @@ function dateAxis({ from, to }: Period): XAxis {
   };
 }
 
-/** Values over dates, a line for each hand. */
-export function TrendChart({ lines, period, bands = {}, ...frame }: TrendChartProps): ReactNode {
+/** Values over dates, a line for each hand. The legend gives the latest. */
+export function TrendChart<Point extends TrendPoint>(props: TrendChartProps<Point>): ReactNode {
+  const { lines, labelOf, period, bands = {}, ...frame } = props;
+  const { t } = useTranslation();
+  const inWords = handEntries(lines).map(([hand, points]) => {
+    const [first, last] = [points[0]!, points.at(-1)!];
+    return t('history.line', {
+      hand: t(`common.hands.${hand}`),
+      first: labelOf(first),
+      from: dateLabel(first.at),
+      last: labelOf(last),
+      to: dateLabel(last.at),
+    });
+  });
   const values = Object.values(lines).flatMap((points) => points.map((point) => point.value));
   const [low = 0, high = 0] = extent([...values, ...Object.values(bands).flat()]);
   const top = frame.quantity === 'score' ? 100 : high * (1 + PADDING) || 1;
   return (
-    <ChartFrame {...frame} className="h-44" xAxis={dateAxis(period)} yDomain={[low * (1 - PADDING), top]}>
-      {(plot) =>
-        handEntries(lines).map(([hand, points]) => {
-          const spots = points.map(({ at, value }) => `${plot.x(at).toFixed(1)} ${plot.y(value).toFixed(1)}`);
-          const dots = spots.length > MOST_DOTS ? spots.slice(-1) : spots;
-          const band = bands[hand];
-          return (
-            <Fragment key={hand}>
-              {band && <Band plot={plot} low={band[0]} high={band[1]} tone={`hand-${hand}`} />}
-              <HandStroke hand={hand} d={`M${spots.join('L')}`} />
-              <Stroke
-                tone={`hand-${hand}`}
-                d={dots.map((spot) => `M${spot}h0.1`).join('')}
-                strokeWidth={7}
-                strokeLinecap="round"
-              />
-            </Fragment>
-          );
-        })
-      }
-    </ChartFrame>
+    <>
+      <ChartFrame
+        {...frame}
+        description={inWords.join(' ')}
+        className="h-44"
+        xAxis={dateAxis(period)}
+        yDomain={[low * (1 - PADDING), top]}
+      >
+        {(plot) =>
+          handEntries(lines).map(([hand, points]) => {
+            const spots = points.map(
+              ({ at, value }) => `${plot.x(at).toFixed(1)} ${plot.y(value).toFixed(1)}`,
+            );
+            const dots = spots.length > MOST_DOTS ? spots.slice(-1) : spots;
+            const band = bands[hand];
+            return (
+              <Fragment key={hand}>
+                {band && <Band plot={plot} low={band[0]} high={band[1]} tone={`hand-${hand}`} />}
+                <HandStroke hand={hand} d={`M${spots.join('L')}`} />
+                <Stroke
+                  tone={`hand-${hand}`}
+                  d={dots.map((spot) => `M${spot}h0.1`).join('')}
+                  strokeWidth={7}
+                  strokeLinecap="round"
+                />
+              </Fragment>
+            );
+          })
+        }
+      </ChartFrame>
+      <HandLegend
+        hands={handEntries(lines).map(([hand]) => hand)}
+        detailOf={(hand) => labelOf(lines[hand]!.at(-1)!)}
+      />
+    </>
   );
 }

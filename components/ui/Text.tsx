@@ -21,6 +21,9 @@ const look = cva('font-regular text-foreground', {
   defaultVariants: { kind: 'body' },
 });
 
+/** How far text in a row of narrow columns may grow with the reader's text size. */
+export const DENSE = 1.15;
+
 export const TABULAR: TextStyle = { fontVariant: ['tabular-nums'] };
 
 export function Text({ kind, className, style, ...props }: TextProps & VariantProps<typeof look>): ReactNode {

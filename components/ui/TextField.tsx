@@ -43,16 +43,20 @@ type FormTextProps = TextFieldProps & {
   invalid: string;
 };
 
+/** The type of a field error that brings its own message. */
+export const FROM_SERVER = 'server';
+
 /** A text field of the surrounding form. */
-export function FormText({ name, invalid, error, ...props }: FormTextProps): ReactNode {
+export function FormText({ name, invalid, ...props }: FormTextProps): ReactNode {
   const { field, fieldState } = useController({ name });
   const { value, onChange, onBlur } = field;
+  const { error } = fieldState;
   return (
     <TextField
       value={value}
       onChangeText={onChange}
       onBlur={onBlur}
-      error={fieldState.error ? invalid : error}
+      error={error && (error.type === FROM_SERVER ? error.message : invalid)}
       {...props}
     />
   );

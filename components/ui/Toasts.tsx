@@ -36,6 +36,10 @@ export async function saveOrTell(save: () => Promise<unknown>): Promise<boolean>
   }
 }
 
+export function shareOrTell(share: () => Promise<void>): Promise<void> {
+  return share().catch(() => toast({ text: t('common.shareFailed'), onRetry: () => shareOrTell(share) }));
+}
+
 const CONFIG: ToastConfig = {
   message: ({ text1, text2, isVisible, hide, props: { onRetry } }) =>
     isVisible && (

@@ -1,7 +1,7 @@
 import { pick } from 'es-toolkit/object';
 
 import { benchmarkId } from '@/types/benchmark';
-import { HANDS } from '@/types/common';
+import { FORMAT_VERSION, HANDS } from '@/types/common';
 import type { Plan, PlanItem } from '@/types/plan';
 import type { AthleteProfile } from '@/types/profile';
 import type { Session, SessionBundle, SessionNotes } from '@/types/session';
@@ -46,8 +46,23 @@ export function deleteSession(store: LocalStore, session: Session): Promise<void
   ]);
 }
 
-export function createProfile(store: LocalStore, profile: AthleteProfile): Promise<void> {
-  return store.commit(profile.id, [creating('athleteProfiles', profile)]);
+/** Any id but the user's own makes a managed athlete. */
+export function createProfile(
+  store: LocalStore,
+  id: string,
+  facts: Omit<AthleteProfile, 'id' | 'ownerUserId' | 'formatVersion' | 'managedByCoachId'>,
+): Promise<void> {
+  const { uid } = store;
+  const managedByCoachId = id === uid ? null : uid;
+  return store.commit(id, [
+    creating('athleteProfiles', {
+      ...facts,
+      id,
+      ownerUserId: uid,
+      formatVersion: FORMAT_VERSION,
+      managedByCoachId,
+    }),
+  ]);
 }
 
 export function updateProfile(store: LocalStore, id: string, fields: Partial<AthleteProfile>): Promise<void> {

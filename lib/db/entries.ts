@@ -11,7 +11,12 @@ export function parseJson<T>(text: string, schema: z.ZodType<T>): T | null {
 
 /** JSON entries behind their schemas. One that fails its schema is set aside, never dropped. */
 export class Entries {
-  constructor(readonly texts: Area<string>) {}
+  private readonly reported = new Set<string>();
+
+  constructor(
+    readonly texts: Area<string>,
+    private readonly onSetAside?: () => void,
+  ) {}
 
   async get<T>(key: string, schema: z.ZodType<T>): Promise<T | null> {
     return (await this.getMany([key], schema))[0] ?? null;
@@ -37,8 +42,10 @@ export class Entries {
     return this.texts.write(entries.map(([key, value]) => [key, JSON.stringify(value)]));
   }
 
-  setAside(key: string, text: string): Promise<void> {
-    return this.texts.write([[ASIDE + key, text]]);
+  async setAside(key: string, text: string): Promise<void> {
+    await this.texts.write([[ASIDE + key, text]]);
+    if (!this.reported.has(key)) this.onSetAside?.();
+    this.reported.add(key);
   }
 
   /** What has been set aside, as it was found, by its key. */

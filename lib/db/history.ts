@@ -31,6 +31,15 @@ export interface LastTime {
   bestPeakKg: PerHand<number>;
 }
 
+/** Last time's rep of the same hand and the same place among that hand's valid reps. */
+export function counterpartOf(
+  rep: ReviewedRep,
+  reps: ReviewedRep[],
+  lastTime?: LastTime,
+): ReviewedRep | undefined {
+  return lastTime?.reps[rep.hand]?.[validReps(reps, rep.hand).indexOf(rep)];
+}
+
 function newestFirst(sessions: ListedSession[]): ListedSession[] {
   return sessions.sort((a, b) => b.startedAt - a.startedAt);
 }

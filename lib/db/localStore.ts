@@ -24,7 +24,7 @@ export class LocalStore {
     readonly uid: string,
     readonly newId: () => string,
   ) {
-    this.entries = new Entries(texts);
+    this.entries = new Entries(texts, () => this.announce());
     this.outbox = new Outbox(this.entries, () => this.announce());
     this.contents = new Contents(files, this.entries);
     this.drafts = new Drafts(files, this.entries);

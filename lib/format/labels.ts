@@ -2,11 +2,12 @@ import { format } from 'date-fns/format';
 
 import { t } from '@/lib/i18n';
 import { exerciseIdOf } from '@/lib/training/exercises';
-import { imbalanceOf } from '@/lib/training/perHand';
+import type { Quantity } from '@/lib/training/metrics';
+import { handEntries, imbalanceOf } from '@/lib/training/perHand';
 import type { PerHand, Placement } from '@/types/common';
 import type { Session } from '@/types/session';
 
-import { percent } from './numbers';
+import { type Formatter, percent } from './numbers';
 
 type DateStyle = 'day' | 'shortDay' | 'weekday' | 'month' | 'shortMonth' | 'moment' | 'fullMoment';
 
@@ -29,6 +30,15 @@ export function placementLabel({ grip, edgeMm }: Placement): string {
 
 export function exerciseLabel(session: Pick<Session, 'mode' | 'testType'>): string {
   return t(`common.exercises.${exerciseIdOf(session)}`);
+}
+
+/** Such as "Left 41.0 kg · Right 43.2 kg". */
+export function handValuesLabel(values: PerHand<number>, formatter: Formatter, quantity?: Quantity): string {
+  return joinFacts(
+    ...handEntries(values).map(
+      ([hand, value]) => `${t(`common.hands.${hand}`)}\u00a0${formatter.value(value, quantity)}`,
+    ),
+  );
 }
 
 export function imbalanceLabel(values: PerHand<number>): string | null {

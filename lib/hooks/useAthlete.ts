@@ -2,7 +2,6 @@ import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react
 
 import type { AthleteData } from '@/lib/db/athleteData';
 import { countingBenchmarks } from '@/lib/db/history';
-import { usableOn } from '@/lib/training/benchmarks';
 import { athleteData } from '@/stores/athletes';
 import { useConnection } from '@/stores/connection';
 import type { Benchmark } from '@/types/benchmark';
@@ -38,9 +37,4 @@ export function useBenchmarks(athleteId: string): UseQueryResult<Benchmark[]> {
 /** With no gauge chosen nothing can be loaded yet, so demo results may still be shown. */
 export function useDemoAllowed(): boolean {
   return useConnection(({ gauge }) => gauge?.demo ?? true);
-}
-
-/** The benchmarks that may set a load on the gauge in use. */
-export function useUsable(standing: Benchmark[]): Benchmark[] {
-  return usableOn(standing, useDemoAllowed());
 }

@@ -6,6 +6,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { millisecondsInDay } from 'date-fns/constants';
+import { compact, sortBy } from 'es-toolkit';
 
 import type { AthleteData } from '@/lib/db/athleteData';
 import {
@@ -64,6 +65,13 @@ export function useSavedSession(athleteId: string, id: string): UseQueryResult<S
     const session = await data.session(id);
     return session && { session, bundle: await withContent(data, session).catch(() => null) };
   });
+}
+
+/** Oldest first, leaving out any that is gone. */
+export function useSessionsById(athleteId: string, ids: string[]): UseQueryResult<ListedSession[]> {
+  return useAthleteQuery(athleteId, ['session', ids], async (data) =>
+    sortBy(compact(await Promise.all(ids.map(data.session))), ['startedAt']),
+  );
 }
 
 /** The saved parts of an assessment that ran around `at`, in order. */

@@ -1,9 +1,11 @@
+import { uniq } from 'es-toolkit';
+
 import type { Beat } from '@/lib/measure/protocol';
 import type { Hand, TestType } from '@/types/common';
 import type { Session } from '@/types/session';
 import type { HandChoice, Mode, Setup } from '@/types/setup';
 
-import type { BestMetric, RepMetric } from './metrics';
+import { type BestMetric, REP_METRICS, type RepMetric } from './metrics';
 
 /** Something to record: a mode, or one of the tests. */
 export type ExerciseId = Exclude<Mode, 'test'> | TestType;
@@ -28,7 +30,7 @@ const SPEED = { repMetric: 'rfdKgPerS', sessionMetric: 'rfdKgPerS', pullS: 1.5, 
 
 export const EXERCISES: Record<ExerciseId, Exercise> = {
   max: { ...STRENGTH, defaults: {} },
-  hold: { ...HOLD, defaults: { targetReps: 5, targetDurationS: 10 } },
+  hold: { ...HOLD, defaults: { targetReps: 5, targetDurationS: 10, thresholdKg: {} } },
   speed: { ...SPEED, defaults: { targetReps: 5, restS: 60 } },
   power: {
     ...SPEED,
@@ -72,6 +74,11 @@ export function exerciseIdOf({ mode, testType }: Pick<Session, 'mode' | 'testTyp
 
 export function exerciseOf(session: Pick<Session, 'mode' | 'testType'>): Exercise {
   return EXERCISES[exerciseIdOf(session)];
+}
+
+/** The four figures shown for each rep, the exercise's own first. */
+export function leadMetrics(session: Pick<Session, 'mode' | 'testType'>): RepMetric[] {
+  return uniq([exerciseOf(session).repMetric, ...REP_METRICS]).slice(0, REP_METRICS.length);
 }
 
 export function handsOf(choice: HandChoice): Hand[] {

@@ -1,0 +1,4 @@
+import { AthleteOverview } from '@/components/athletes/AthleteOverview';
+import { forAthlete } from '@/components/athletes/forAthlete';
+
+export default forAthlete(AthleteOverview);

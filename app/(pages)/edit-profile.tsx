@@ -1,0 +1,4 @@
+import { forAthlete } from '@/components/athletes/forAthlete';
+import { EditProfileScreen } from '@/components/profile/EditProfileScreen';
+
+export default forAthlete(EditProfileScreen);

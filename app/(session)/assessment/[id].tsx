@@ -1,0 +1,4 @@
+import { forAthlete } from '@/components/athletes/forAthlete';
+import { AssessmentScreen } from '@/components/tests/AssessmentScreen';
+
+export default forAthlete(AssessmentScreen);

@@ -1,0 +1,1 @@
+export { AthletesList as default } from '@/components/athletes/AthletesList';

@@ -1,0 +1,1 @@
+export { HistoryTabs as default } from '@/components/shell/SubTabs';

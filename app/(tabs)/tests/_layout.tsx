@@ -1,0 +1,1 @@
+export { TestsTabs as default } from '@/components/shell/SubTabs';

@@ -1,0 +1,22 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { Confirm } from '@/components/ui/Dialog';
+import { LogOut } from '@/components/ui/icons';
+import { signOut, useAccount } from '@/stores/account';
+
+export function SignOutButton(): ReactNode {
+  const { t } = useTranslation();
+  const count = useAccount(({ pendingCount }) => pendingCount);
+  return (
+    <Confirm
+      title={t('account.signOutTitle')}
+      text={count > 0 ? t('account.signOutPending', { count }) : t('account.signOutText')}
+      confirmLabel={t('account.signOut')}
+      onConfirm={signOut}
+    >
+      {(ask) => <Button kind="outline" icon={LogOut} label={t('account.signOut')} onPress={ask} />}
+    </Confirm>
+  );
+}

@@ -1,0 +1,18 @@
+import { toast } from '@/components/ui/Toasts';
+import { type Failure, failureOf } from '@/lib/cloud/failure';
+import { t } from '@/lib/i18n';
+
+/** Runs a request. A failure that `showInline` does not take gets a toast with a retry. */
+export async function askServer(
+  request: () => Promise<unknown>,
+  showInline?: (message: string, failure: Failure) => void,
+): Promise<void> {
+  try {
+    await request();
+  } catch (error) {
+    const failure = failureOf(error);
+    const text = t(`account.failures.${failure}`);
+    if (showInline && failure !== 'unreachable' && failure !== 'serverError') showInline(text, failure);
+    else toast({ text, onRetry: () => askServer(request, showInline) });
+  }
+}

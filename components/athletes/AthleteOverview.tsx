@@ -1,0 +1,66 @@
+import { router } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { ProgressCharts } from '@/components/history/ProgressCharts';
+import { SessionList } from '@/components/history/SessionList';
+import { BenchmarkList } from '@/components/tests/BenchmarkList';
+import { Button, IconButton } from '@/components/ui/Button';
+import { Choice } from '@/components/ui/Choice';
+import { classes } from '@/components/ui/classes';
+import { Pencil } from '@/components/ui/icons';
+import { COLUMN, Footer, Screen } from '@/components/ui/Screen';
+import { useProfile } from '@/lib/hooks/useAthlete';
+import { useSignedIn } from '@/lib/hooks/useSignedIn';
+import { ownsAthlete } from '@/types/account';
+
+import type { AthleteProps } from './forAthlete';
+
+const VIEWS = {
+  'common.tabs.tests': BenchmarkList,
+  'common.tabs.history': SessionList,
+  'history.progress': ProgressCharts,
+} as const;
+type ViewName = keyof typeof VIEWS;
+
+export function AthleteOverview({ athleteId }: AthleteProps): ReactNode {
+  const { t } = useTranslation();
+  const managed = ownsAthlete(useSignedIn().uid, athleteId);
+  const [view, setView] = useState<ViewName>('common.tabs.tests');
+  const Shown = VIEWS[view];
+  const params = { athlete: athleteId };
+  return (
+    <Screen
+      title={useProfile(athleteId).data?.name ?? t('common.loading')}
+      action={
+        managed && (
+          <IconButton
+            icon={Pencil}
+            label={t('athletes.edit')}
+            onPress={() => router.push({ pathname: '/edit-profile', params })}
+          />
+        )
+      }
+    >
+      <View className={classes(COLUMN, 'grow-0 pb-1')}>
+        <Choice
+          hideLabel
+          label={t('athletes.view')}
+          options={Object.keys(VIEWS) as ViewName[]}
+          labelOf={(name) => t(name)}
+          value={view}
+          onChange={setView}
+        />
+      </View>
+      <Shown athleteId={athleteId} />
+      <Footer>
+        <Button
+          large
+          label={t('athletes.record')}
+          onPress={() => router.push({ pathname: '/record', params })}
+        />
+      </Footer>
+    </Screen>
+  );
+}

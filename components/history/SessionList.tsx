@@ -1,0 +1,115 @@
+import { useMutation } from '@tanstack/react-query';
+import { isEqual, xor } from 'es-toolkit';
+import { router } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { AthleteProps } from '@/components/athletes/forAthlete';
+import { Button } from '@/components/ui/Button';
+import { CardList } from '@/components/ui/CardList';
+import { Heading } from '@/components/ui/Heading';
+import { ArrowLeftRight, History, ListFilter, X } from '@/components/ui/icons';
+import { Notice } from '@/components/ui/Notice';
+import { Page } from '@/components/ui/Screen';
+import { Empty, Loaded } from '@/components/ui/states';
+import { dateLabel } from '@/lib/format/labels';
+import { useSessionList } from '@/lib/hooks/useSessions';
+import { useSignedIn } from '@/lib/hooks/useSignedIn';
+import { periodOfDays } from '@/lib/training/dates';
+import type { ListedSession } from '@/types/session';
+
+import { FilterPanel, NO_FILTERS } from './FilterPanel';
+import { SessionCard } from './SessionCard';
+
+const PAGE_SIZE = 20;
+
+export function SessionList({ athleteId }: AthleteProps): ReactNode {
+  const { t } = useTranslation();
+  const { syncer } = useSignedIn();
+  const [filters, setFilters] = useState(NO_FILTERS);
+  const [filtering, setFiltering] = useState(false);
+  const [picked, setPicked] = useState<string[] | null>(null);
+  const refresh = useMutation({ mutationFn: () => syncer.sync() });
+  const filtered = !isEqual(filters, NO_FILTERS);
+  const query = useSessionList(
+    athleteId,
+    { ...periodOfDays(filters.fromDay, filters.toDay), mode: filters.mode === 'all' ? null : filters.mode },
+    PAGE_SIZE,
+  );
+
+  function pickSessions(ids: string[]): void {
+    const [a, b] = ids;
+    setPicked(b ? null : ids);
+    if (b) router.push({ pathname: '/compare', params: { a, b, athlete: athleteId } });
+  }
+
+  function list(sessions: ListedSession[]): ReactNode {
+    if (sessions.length === 0 && !filtered && !filtering)
+      return (
+        <Page>
+          <Empty icon={History} title={t('history.emptyTitle')} text={t('history.emptyText')} />
+        </Page>
+      );
+    const monthAt = (index: number): string | undefined =>
+      sessions[index] && dateLabel(sessions[index].startedAt, 'month');
+    const header = (
+      <View className="gap-3">
+        <View className="flex-row flex-wrap gap-3">
+          <Button
+            className="grow"
+            kind="outline"
+            icon={ListFilter}
+            label={t(filtered ? 'history.filterOn' : 'history.filter')}
+            onPress={() => setFiltering(!filtering)}
+          />
+          <Button
+            className="grow"
+            kind="outline"
+            icon={picked ? X : ArrowLeftRight}
+            label={t(picked ? 'common.cancel' : 'history.compare.title')}
+            onPress={() => setPicked(picked ? null : [])}
+          />
+        </View>
+        {filtering && <FilterPanel filters={filters} onChange={setFilters} />}
+        {picked && (
+          <Notice
+            tone="accent"
+            text={t(picked.length > 0 ? 'history.compare.pickOne' : 'history.compare.pickTwo')}
+          />
+        )}
+      </View>
+    );
+    return (
+      <CardList
+        data={sessions}
+        ListHeaderComponent={header}
+        ListEmptyComponent={
+          <Empty icon={ListFilter} title={t('history.noMatchTitle')} text={t('history.noMatchText')} />
+        }
+        onEndReached={() => query.hasNextPage && query.fetchNextPage({ cancelRefetch: false })}
+        refreshing={refresh.isPending}
+        onRefresh={refresh.mutate}
+        renderItem={({ item, index }) => (
+          <View className="gap-3">
+            {monthAt(index) !== monthAt(index - 1) && (
+              <View className="mt-2">
+                <Heading>{monthAt(index)!}</Heading>
+              </View>
+            )}
+            <SessionCard
+              session={item}
+              picking={
+                picked
+                  ? { selected: picked.includes(item.id), toggle: () => pickSessions(xor(picked, [item.id])) }
+                  : undefined
+              }
+            />
+          </View>
+        )}
+      />
+    );
+  }
+
+  return <Loaded query={query}>{list}</Loaded>;
+}

@@ -1,0 +1,72 @@
+import { max } from 'd3-array';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { MetricTile } from '@/components/session/MetricTile';
+import { Text } from '@/components/ui/Text';
+import { counterpartOf, type LastTime } from '@/lib/db/history';
+import { joinFacts } from '@/lib/format/labels';
+import { useFormat } from '@/lib/hooks/useSignedIn';
+import { exerciseIdOf, exerciseOf, leadMetrics } from '@/lib/training/exercises';
+import { QUANTITY } from '@/lib/training/metrics';
+import { countedReps, reviewReps, validReps } from '@/lib/training/scoring';
+import { useLive } from '@/stores/live/state';
+import type { SessionStart } from '@/types/draft';
+
+import { useGuidance } from './useGuidance';
+
+/** The rep just finished beside last time's, or what to do until there is one. */
+export function LastRep({ start, lastTime }: { start: SessionStart; lastTime?: LastTime }): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const reps = countedReps(
+    reviewReps(
+      useLive((state) => state.reps),
+      {},
+    ),
+  );
+  const { hand: upcoming } = useGuidance('hand');
+  const rep = reps.at(-1);
+  if (!rep)
+    return (
+      <View className="min-h-28 justify-center">
+        <Text className="text-center text-quiet">{t(`live.hints.${exerciseIdOf(start)}`)}</Text>
+      </View>
+    );
+
+  const { repMetric, beat } = exerciseOf(start);
+  const before = counterpartOf(rep, reps, lastTime);
+  const best = beat ? undefined : max(validReps(reps, upcoming), (each) => each[repMetric]);
+  return (
+    <View className="min-h-28 justify-end gap-1.5">
+      {rep.invalidReason ? (
+        <Text role="alert" kind="label" className="text-danger">
+          {t('metrics.invalid', { reason: t(`metrics.reasons.${rep.invalidReason}`) })}
+        </Text>
+      ) : (
+        <View className="flex-row flex-wrap justify-between gap-x-3">
+          <Text kind="quiet">{joinFacts(t('live.lastRep'), t(`common.hands.${rep.hand}`))}</Text>
+          {best !== undefined && (
+            <Text kind="label">
+              {t('live.bestSoFar', { value: format.value(best, QUANTITY[repMetric]) })}
+            </Text>
+          )}
+        </View>
+      )}
+      <View className="flex-row gap-1.5">
+        {leadMetrics(start).map((metric) => (
+          <MetricTile
+            key={metric}
+            metric={metric}
+            value={rep[metric]}
+            leading={metric === repMetric}
+            footnote={
+              before && t('live.lastTime', { value: format.number(before[metric], QUANTITY[metric]) })
+            }
+          />
+        ))}
+      </View>
+    </View>
+  );
+}

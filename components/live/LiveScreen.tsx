@@ -1,0 +1,82 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+
+import { RecordingFor } from '@/components/athletes/RecordingFor';
+import { Button, IconButton } from '@/components/ui/Button';
+import { classes } from '@/components/ui/classes';
+import { ChevronDown } from '@/components/ui/icons';
+import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { clockLabel, exerciseLabel } from '@/lib/format/labels';
+import { useLastTime } from '@/lib/hooks/useSessions';
+import { endRun, skipWarmUp } from '@/stores/live/recording';
+import { isWarmUp, type Run, useLive } from '@/stores/live/state';
+
+import { LastRep } from './LastRep';
+import { LiveControls } from './LiveControls';
+import { LiveGraph } from './LiveGraph';
+import { LiveNotices } from './LiveNotices';
+import { LostGaugePrompt } from './LostGaugePrompt';
+import { PhasePanel } from './PhasePanel';
+import { WarmUpGuide } from './WarmUpGuide';
+
+function Elapsed(): ReactNode {
+  const elapsedS = useLive((state) => state.elapsedS);
+  return (
+    <Text kind="quiet" maxFontSizeMultiplier={1.2} className="min-w-11 pr-1 text-right">
+      {clockLabel(elapsedS)}
+    </Text>
+  );
+}
+
+export function LiveScreen({ run }: { run: Run }): ReactNode {
+  const { t } = useTranslation();
+  const { width, height } = useWindowDimensions();
+  const { start, athleteName } = run.draft;
+  const lastTime = useLastTime(start);
+  const warmUp = isWarmUp(run);
+  const wide = width > height;
+  const action = warmUp ? (
+    <Button kind="outline" label={t('live.skipWarmUp')} onPress={() => skipWarmUp(run)} />
+  ) : (
+    <>
+      <Elapsed />
+      <Button kind="outline" label={t('live.end')} onPress={endRun} />
+    </>
+  );
+  return (
+    <Screen
+      title={warmUp ? t('live.warmUp') : exerciseLabel(start)}
+      leading={
+        <IconButton icon={ChevronDown} label={t('live.minimise')} onPress={() => router.dismissTo('/')} />
+      }
+      action={action}
+    >
+      <RecordingFor name={athleteName} />
+      <ScrollView
+        className="flex-1"
+        contentContainerClassName={classes('grow', wide && 'flex-row')}
+        tabIndex={0}
+      >
+        <View className={wide ? 'flex-1' : undefined}>
+          <PhasePanel
+            run={run}
+            room={wide ? { width: width * 0.45, height: height * 1.3 } : { width, height }}
+          />
+          {wide && <LiveControls run={run} />}
+        </View>
+        <View className={classes('grow gap-2 px-4 py-2', wide && 'flex-1')}>
+          <View className="min-h-24 grow">
+            <LiveGraph run={run} bestKg={warmUp ? undefined : lastTime?.bestPeakKg} />
+            <LiveNotices />
+          </View>
+          {warmUp ? <WarmUpGuide run={run} /> : <LastRep start={start} lastTime={lastTime} />}
+        </View>
+      </ScrollView>
+      {!wide && <LiveControls run={run} />}
+      <LostGaugePrompt run={run} />
+    </Screen>
+  );
+}

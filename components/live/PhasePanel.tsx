@@ -1,0 +1,96 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { ForceText } from '@/components/device/ForceText';
+import { classes } from '@/components/ui/classes';
+import { Text } from '@/components/ui/Text';
+import { clockLabel } from '@/lib/format/labels';
+import { useFormat } from '@/lib/hooks/useSignedIn';
+import type { Phase } from '@/lib/training/pacer';
+import { isWarmUp, type Run, useLive } from '@/stores/live/state';
+
+import { useGuidance } from './useGuidance';
+
+const GROUNDS: Record<Phase, string> = {
+  ready: 'bg-phase-ready',
+  pull: 'bg-phase-pull',
+  release: 'bg-phase-release',
+  rest: 'bg-phase-rest',
+  switch: 'bg-phase-switch',
+  paused: 'bg-phase-paused',
+};
+
+/** These are as large as the screen allows, whatever the reader's text size. */
+function sized(fontSize: number): { className: string; allowFontScaling: false; style: object } {
+  return {
+    className: 'font-heavy text-on-fill',
+    allowFontScaling: false,
+    style: { fontSize, lineHeight: Math.round(fontSize * 1.15) },
+  };
+}
+
+function Force({ size }: { size: number }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View role="group" aria-label={t('device.force')} className="flex-row items-baseline gap-1">
+      <ForceText bare {...sized(size)} />
+      <Text {...sized(Math.max(16, size / 5))}>{useFormat().unit('kg')}</Text>
+    </View>
+  );
+}
+
+/** The countdown, or else the open rep's time. */
+function Clock({ size }: { size: number }): ReactNode {
+  const format = useFormat();
+  const text = useLive(({ guidance }) => {
+    if (guidance?.countdownS != null) return clockLabel(guidance.countdownS);
+    return guidance?.workS == null ? '' : format.value(guidance.workS, 's');
+  });
+  return (
+    <Text role="timer" {...sized(size)}>
+      {text}
+    </Text>
+  );
+}
+
+interface PhasePanelProps {
+  run: Run;
+  room: { width: number; height: number };
+}
+
+/** What is read from the floor: the phase, by colour and word, and one figure as large as it can be. */
+export function PhasePanel({ run, room }: PhasePanelProps): ReactNode {
+  const { t } = useTranslation();
+  const {
+    phase = 'paused',
+    hand = 'both',
+    attempt = 1,
+    attempts = 1,
+    sagging,
+  } = useGuidance('phase', 'hand', 'attempt', 'attempts', 'sagging');
+  const waiting = phase === 'rest' || phase === 'switch';
+  const counting = useLive(({ guidance }) => guidance?.countdownS != null) && (waiting || phase === 'ready');
+  const giant = Math.min((room.width - 60) / 2.95, room.height * 0.16);
+  const large = giant * 0.32;
+  const handName = t(`common.handsInFull.${hand}`);
+  const noun =
+    run.pacer.routine.beat || isWarmUp(run) ? 'pull' : run.draft.start.testType ? 'attempt' : 'rep';
+  return (
+    <View className={classes('grow justify-between px-4 py-3', GROUNDS[phase])}>
+      <View className="flex-row items-baseline justify-between gap-2">
+        <Text role="status" aria-live="assertive" {...sized(large)}>
+          {sagging ? t('live.sagging') : t(`live.phases.${phase}`)}
+        </Text>
+        {counting ? <Force size={large * 0.8} /> : <Clock size={large} />}
+      </View>
+      <View className="items-center">{counting ? <Clock size={giant} /> : <Force size={giant} />}</View>
+      <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
+        <Text {...sized(large * 0.62)}>{waiting ? t('live.next', { hand: handName }) : handName}</Text>
+        <Text kind="label" maxFontSizeMultiplier={1.3} className="text-on-fill">
+          {t(`live.count.${noun}`, { attempt, attempts })}
+        </Text>
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,102 @@
+import { parseISO } from 'date-fns';
+import { useLocalSearchParams } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { HandFigure, HandFigures } from '@/components/session/HandFigure';
+import { SetupScreen } from '@/components/setup/SetupScreen';
+import { StartFooter } from '@/components/setup/StartFooter';
+import { Card } from '@/components/ui/Card';
+import { Heading } from '@/components/ui/Heading';
+import { CalendarDays } from '@/components/ui/icons';
+import { Notice } from '@/components/ui/Notice';
+import { Page } from '@/components/ui/Screen';
+import { Empty, Loaded } from '@/components/ui/states';
+import { Text } from '@/components/ui/Text';
+import { saveOrTell } from '@/components/ui/Toasts';
+import { Toggle } from '@/components/ui/Toggle';
+import { markPlanItem } from '@/lib/db/edits';
+import { clockLabel, dateLabel, joinFacts, placementLabel } from '@/lib/format/labels';
+import { percent } from '@/lib/format/numbers';
+import { type CurrentPlan, usePlan } from '@/lib/hooks/usePlan';
+import { useFormat, useSignedIn } from '@/lib/hooks/useSignedIn';
+import { EXERCISES } from '@/lib/training/exercises';
+import { handEntries } from '@/lib/training/perHand';
+import type { PlannedSession, PlanWeek } from '@/lib/training/plan';
+import { estimatedLengthS } from '@/lib/training/routine';
+
+import { holdsLabel } from './prescription';
+
+function Planned({ session, week }: { session: PlannedSession; week: PlanWeek }): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { uid, store } = useSignedIn();
+  const [warmUp, setWarmUp] = useState(true);
+  const { id, setup, day, done, completed } = session;
+  return (
+    <>
+      <Page>
+        <Heading>
+          {joinFacts(t('plan.week', { week: week.week }), dateLabel(parseISO(day), 'weekday'))}
+        </Heading>
+        <Card>
+          <HandFigures>
+            {handEntries(setup.thresholdKg ?? {}).map(([hand, kg]) => (
+              <HandFigure
+                key={hand}
+                hand={hand}
+                value={kg}
+                quantity="kg"
+                facts={[t('plan.share', { percent: percent(100 * week.share) })]}
+              />
+            ))}
+          </HandFigures>
+          <Text kind="label">
+            {joinFacts(
+              holdsLabel(setup),
+              t('plan.rest', { clock: clockLabel(setup.restS) }),
+              placementLabel(setup),
+            )}
+          </Text>
+          <Text kind="quiet">{t(`plan.guidance.${week.guidance}`)}</Text>
+        </Card>
+        <Toggle label={t('tests.warmUp')} hint={t('tests.warmUpHint')} value={warmUp} onChange={setWarmUp} />
+        {completed ? (
+          <Notice tone="accent" text={t('plan.completed')} />
+        ) : (
+          <Toggle
+            label={t('plan.markDone')}
+            hint={t('plan.markDoneHint')}
+            value={done}
+            onChange={(value) => saveOrTell(() => markPlanItem(store, session, value))}
+          />
+        )}
+      </Page>
+      <StartFooter
+        athleteId={uid}
+        lengthS={estimatedLengthS(EXERCISES.coach, setup)}
+        onSubmit={(start) => start({ mode: 'coach', setup, planItemId: id, warmUp })}
+      />
+    </>
+  );
+}
+
+export function PlannedScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const plan = usePlan();
+
+  function planned(current: CurrentPlan | null): ReactNode {
+    for (const week of current?.weeks ?? []) {
+      const session = week.sessions.find((each) => each.id === id);
+      if (session) return <Planned session={session} week={week} />;
+    }
+    return <Empty icon={CalendarDays} title={t('plan.goneTitle')} text={t('plan.goneText')} />;
+  }
+
+  return (
+    <SetupScreen athleteId={useSignedIn().uid} title={t('common.exercises.coach')}>
+      {() => <Loaded query={plan}>{planned}</Loaded>}
+    </SetupScreen>
+  );
+}

@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { AthleteProps } from '@/components/athletes/forAthlete';
+import { Button } from '@/components/ui/Button';
+import { Download } from '@/components/ui/icons';
+import { Notice } from '@/components/ui/Notice';
+import { useExport } from '@/lib/hooks/useExport';
+
+export function ExportButton({ athleteId }: AthleteProps): ReactNode {
+  const { t } = useTranslation();
+  const [{ mutate, isPending, isError, data: result }, progress] = useExport(athleteId);
+  const missing = result ? result.total - result.done : 0;
+  return (
+    <>
+      <Button
+        kind="outline"
+        icon={Download}
+        label={isPending ? t('profile.export.progress', { ...progress }) : t('profile.export.action')}
+        busy={isPending}
+        onPress={mutate}
+      />
+      {isError && <Notice tone="danger" text={t('common.shareFailed')} />}
+      {result &&
+        (missing > 0 ? (
+          <Notice text={t('profile.export.missing', { missing, total: result.total })} />
+        ) : (
+          <Notice
+            tone="accent"
+            text={
+              result.total > 0
+                ? t('profile.export.done', { count: result.total })
+                : t('profile.export.nothing')
+            }
+          />
+        ))}
+    </>
+  );
+}

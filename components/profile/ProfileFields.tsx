@@ -1,0 +1,82 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { getYear } from 'date-fns';
+import { pick } from 'es-toolkit';
+import type { ReactNode } from 'react';
+import { FormProvider, useController, useForm, type UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { Choice } from '@/components/ui/Choice';
+import { FormNumber } from '@/components/ui/NumberField';
+import { FormText } from '@/components/ui/TextField';
+import { useToday } from '@/lib/hooks/useToday';
+import { LIMITS, MAX_NAME_LENGTH } from '@/types/common';
+import { type AthleteProfile, athleteProfileSchema, type Units } from '@/types/profile';
+
+const factsSchema = athleteProfileSchema
+  .pick({ bodyWeightKg: true, dominantHand: true, birthYear: true })
+  .extend({ name: z.string().trim().pipe(athleteProfileSchema.shape.name) });
+export type ProfileFacts = z.infer<typeof factsSchema>;
+
+const BLANK: ProfileFacts = { name: '', bodyWeightKg: null, dominantHand: null, birthYear: null };
+const TYPICAL = { bodyWeightKg: 65, birthYear: 1995 };
+const SIDES = ['left', 'right', 'notSet'] as const;
+
+export function useProfileForm(profile?: AthleteProfile): UseFormReturn<ProfileFacts> {
+  const thisYear = getYear(useToday());
+  const schema = factsSchema.refine(({ birthYear }) => (birthYear ?? 0) <= thisYear, { path: ['birthYear'] });
+  return useForm({
+    resolver: zodResolver(schema),
+    mode: 'onTouched',
+    defaultValues: pick(profile ?? BLANK, factsSchema.keyof().options),
+  });
+}
+
+interface ProfileFieldsProps {
+  form: UseFormReturn<ProfileFacts>;
+  units: Units;
+  /** Shown under the name. */
+  children?: ReactNode;
+}
+
+export function ProfileFields({ form, units, children }: ProfileFieldsProps): ReactNode {
+  const { t } = useTranslation();
+  const years = { ...LIMITS.birthYear, max: getYear(useToday()) };
+  const { value: side, onChange: setSide } = useController({
+    control: form.control,
+    name: 'dominantHand',
+  }).field;
+  return (
+    <FormProvider {...form}>
+      <FormText
+        name="name"
+        label={t('profile.name')}
+        invalid={t('profile.nameInvalid', { max: MAX_NAME_LENGTH })}
+        autoCapitalize="words"
+        autoCorrect={false}
+      />
+      {children}
+      <FormNumber
+        name="bodyWeightKg"
+        label={t('profile.bodyWeight', { unit: t(`common.units.${units}`) })}
+        limit={LIMITS.bodyWeightKg}
+        units={units}
+        step={0.5}
+        suggested={TYPICAL.bodyWeightKg}
+      />
+      <FormNumber
+        name="birthYear"
+        label={t('profile.birthYear')}
+        limit={years}
+        suggested={TYPICAL.birthYear}
+      />
+      <Choice
+        label={t('profile.dominantHand')}
+        options={SIDES}
+        labelOf={(option) => (option === 'notSet' ? t('profile.notSet') : t(`common.hands.${option}`))}
+        value={side ?? 'notSet'}
+        onChange={(option) => setSide(option === 'notSet' ? null : option)}
+      />
+    </FormProvider>
+  );
+}

@@ -1,0 +1,62 @@
+import { groupBy } from 'es-toolkit';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Animated, { ZoomIn } from 'react-native-reanimated';
+
+import { classes } from '@/components/ui/classes';
+import { Icon } from '@/components/ui/Icon';
+import { Trophy } from '@/components/ui/icons';
+import { Text } from '@/components/ui/Text';
+import { joinFacts } from '@/lib/format/labels';
+import { useBestFlags } from '@/lib/hooks/useSessions';
+import { useFormat } from '@/lib/hooks/useSignedIn';
+import type { BestFlag } from '@/lib/training/bests';
+import { QUANTITY } from '@/lib/training/metrics';
+import type { Session } from '@/types/session';
+
+const KINDS = ['personalBest', 'bestOnEdge', 'first'] as const;
+
+/** How the session stands against earlier ones. Only a personal best is celebrated. */
+export function BestFlags({ session }: { session: Session }): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const flags = groupBy(useBestFlags(session), ({ kind }) => kind);
+
+  function lineOf({ hand, metric, value, previous }: BestFlag): string {
+    const quantity = QUANTITY[metric];
+    return joinFacts(
+      t(`common.hands.${hand}`),
+      `${t(`metrics.${metric}.name`)} ${format.value(value, quantity)} (${format.delta(previous, value, quantity)})`,
+    );
+  }
+
+  // A test's own result says when it is the first.
+  return KINDS.filter((kind) => flags[kind] && !(kind === 'first' && session.testType)).map((kind) => {
+    const best = kind === 'personalBest';
+    const ink = best ? 'text-on-fill' : 'text-foreground';
+    return (
+      <View
+        key={kind}
+        className={classes(
+          'flex-row items-center gap-4 rounded-lg px-4 py-3',
+          best ? 'bg-primary' : 'bg-accent-soft',
+        )}
+      >
+        {best && (
+          <Animated.View entering={ZoomIn.delay(200)}>
+            <Icon of={Trophy} tone="on-fill" size={32} />
+          </Animated.View>
+        )}
+        <View className="flex-1">
+          <Text kind="strong" className={ink}>
+            {t(`summary.flags.${kind}`)}
+          </Text>
+          <Text kind="quiet" className={ink}>
+            {kind === 'first' ? t('summary.firstText') : flags[kind].map(lineOf).join('\n')}
+          </Text>
+        </View>
+      </View>
+    );
+  });
+}

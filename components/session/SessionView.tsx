@@ -1,0 +1,45 @@
+import { type ReactNode, useMemo } from 'react';
+
+import { TestResult } from '@/components/tests/TestResult';
+import { unpackCurve } from '@/lib/measure/storedCurve';
+import { type ReviewedRep, reviewReps } from '@/lib/training/scoring';
+import type { Correction } from '@/types/session';
+
+import { BestFlags } from './BestFlags';
+import { Headline } from './Headline';
+import { RepDetail } from './RepDetail';
+import { RepTable } from './RepTable';
+import type { ResultProps } from './rescoring';
+import { Totals } from './Totals';
+import { WholeCurve } from './WholeCurve';
+
+/** A session's results, the same before it is saved and after. */
+export function SessionView({ bundle, onRescore }: ResultProps): ReactNode {
+  const { session, trace } = bundle;
+  const curve = useMemo(() => unpackCurve(trace), [trace]);
+  const reps = reviewReps(bundle.reps, session.corrections);
+  const correct = ({ index }: ReviewedRep, correction: Correction): unknown =>
+    onRescore?.({ corrections: { ...session.corrections, [index]: correction } });
+  return (
+    <>
+      {session.testType ? (
+        <TestResult bundle={bundle} onRescore={onRescore} />
+      ) : (
+        <Headline session={session} />
+      )}
+      <BestFlags session={session} />
+      <Totals session={session} reps={reps} />
+      <WholeCurve curve={curve} gaps={trace.gaps} reps={reps} />
+      <RepTable session={session} reps={reps}>
+        {(rep) => (
+          <RepDetail
+            curve={curve}
+            gaps={trace.gaps}
+            rep={rep}
+            onCorrect={onRescore && ((correction) => correct(rep, correction))}
+          />
+        )}
+      </RepTable>
+    </>
+  );
+}

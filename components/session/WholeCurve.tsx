@@ -1,0 +1,56 @@
+import { max } from 'd3-array';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ChartFrame } from '@/components/charts/ChartFrame';
+import { elapsedAxis, Shade, Stroke } from '@/components/charts/marks';
+import { Card } from '@/components/ui/Card';
+import { curvePath } from '@/lib/format/curvePath';
+import { clockLabel } from '@/lib/format/labels';
+import { useFormat } from '@/lib/hooks/useSignedIn';
+import { REP_FORCE_KG } from '@/lib/measure/repDetector';
+import type { Curve } from '@/lib/measure/storedCurve';
+import { countedReps, type ReviewedRep } from '@/lib/training/scoring';
+import type { Gap } from '@/types/trace';
+
+export interface CurveProps {
+  curve: Curve;
+  gaps: Gap[];
+}
+
+export function WholeCurve({ curve, gaps, reps }: CurveProps & { reps: ReviewedRep[] }): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const counted = countedReps(reps);
+  const peakKg = max(counted, (rep) => rep.peakKg) ?? max(reps, (rep) => rep.peakKg) ?? REP_FORCE_KG;
+  const window = { fromMs: 0, toMs: curve.lastMs };
+  return (
+    <Card title={t('summary.curve')}>
+      <ChartFrame
+        className="h-44"
+        description={t('summary.curveInWords', {
+          clock: clockLabel(curve.lastMs / 1000),
+          peak: format.value(peakKg),
+        })}
+        xAxis={elapsedAxis(0, curve.lastMs)}
+        yDomain={[0, peakKg]}
+        quantity="kg"
+      >
+        {(plot) => (
+          <>
+            {counted.map((rep) => (
+              <Shade
+                key={rep.index}
+                plot={plot}
+                from={rep.startMs}
+                to={rep.endMs}
+                tone={rep.valid ? `hand-${rep.hand}` : 'quiet'}
+              />
+            ))}
+            <Stroke d={curvePath(curve, gaps, window, plot.x, plot.y)} strokeWidth={1.5} />
+          </>
+        )}
+      </ChartFrame>
+    </Card>
+  );
+}

@@ -1,0 +1,24 @@
+import { saveOrTell } from '@/components/ui/Toasts';
+import { saveScoring } from '@/lib/db/edits';
+import { useSignedIn } from '@/lib/hooks/useSignedIn';
+import { rescore } from '@/lib/training/session';
+import { ownsAthlete } from '@/types/account';
+import type { Review } from '@/types/draft';
+import type { SessionBundle } from '@/types/session';
+
+type Scoring = Partial<Pick<Review, 'corrections' | 'confirmedMaxKg'>>;
+
+export interface ResultProps {
+  bundle: SessionBundle;
+  /** Left out where the session is read-only. */
+  onRescore?: (change: Scoring) => unknown;
+}
+
+/** Gives the way to correct a saved session, if it is the user's to correct. */
+export function useRescorer(): (bundle: SessionBundle) => ResultProps['onRescore'] {
+  const { uid, store } = useSignedIn();
+  return (bundle) =>
+    ownsAthlete(uid, bundle.session.athleteId)
+      ? (change) => saveOrTell(() => saveScoring(store, rescore({ ...bundle.session, ...change }, bundle)))
+      : undefined;
+}

@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { FormChoice } from '@/components/ui/Choice';
+import { FormNumber } from '@/components/ui/NumberField';
+import { GRIPS, LIMITS } from '@/types/common';
+import { HAND_CHOICES } from '@/types/setup';
+
+/** Hand, grip and edge, for the surrounding form. */
+export function PlacementFields(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      <FormChoice
+        name="hand"
+        label={t('setup.hand')}
+        options={HAND_CHOICES}
+        labelOf={(hand) => t(`common.hands.${hand}`)}
+      />
+      <FormChoice
+        name="grip"
+        label={t('setup.grip')}
+        options={GRIPS}
+        labelOf={(grip) => t(`common.grips.${grip}`)}
+      />
+      <FormNumber name="edgeMm" label={t('setup.edge')} limit={LIMITS.edgeMm} />
+    </>
+  );
+}

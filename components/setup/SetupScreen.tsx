@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+
+import type { AthleteProps } from '@/components/athletes/forAthlete';
+import { RecordingFor } from '@/components/athletes/RecordingFor';
+import { ConnectionPill } from '@/components/device/ConnectionPill';
+import { Screen } from '@/components/ui/Screen';
+import { Loaded } from '@/components/ui/states';
+import { useBenchmarks, useDemoAllowed, useProfile } from '@/lib/hooks/useAthlete';
+import { useSignedIn } from '@/lib/hooks/useSignedIn';
+import { usableOn } from '@/lib/training/benchmarks';
+import type { Benchmark } from '@/types/benchmark';
+
+interface SetupScreenProps extends AthleteProps {
+  title: string;
+  /** Gets the benchmarks that may set a load on the gauge in use. */
+  children: (usable: Benchmark[]) => ReactNode;
+}
+
+/** The frame of every screen that leads up to a recording. */
+export function SetupScreen({ athleteId, title, children }: SetupScreenProps): ReactNode {
+  const { uid } = useSignedIn();
+  const profile = useProfile(athleteId).data;
+  const demoAllowed = useDemoAllowed();
+  return (
+    <Screen title={title} action={<ConnectionPill />}>
+      {athleteId !== uid && <RecordingFor name={profile?.name} />}
+      <Loaded query={useBenchmarks(athleteId)}>
+        {(standing) => children(usableOn(standing, demoAllowed))}
+      </Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,69 @@
+import { router } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { AthleteProps } from '@/components/athletes/forAthlete';
+import { ForceText } from '@/components/device/ForceText';
+import { TareButton } from '@/components/device/TareButton';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { Footer } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { lengthLabel } from '@/lib/format/labels';
+import { ABSENT } from '@/lib/format/numbers';
+import { useForce } from '@/lib/hooks/useForce';
+import { type RunRequest, useStartRun } from '@/lib/hooks/useStartRun';
+import { ZERO_TOLERANCE_KG } from '@/lib/measure/zero';
+import { gaugeGivesRfd, useConnection } from '@/stores/connection';
+import { useLive } from '@/stores/live/state';
+import { SESSION_CAP_S } from '@/types/common';
+
+interface StartFooterProps extends AthleteProps {
+  /** Null while the form holds something that is no number. */
+  lengthS: number | null;
+  explosive?: boolean;
+  /** Checks the form, and calls `start` if it holds. */
+  onSubmit: (start: (request: RunRequest) => void) => unknown;
+}
+
+export function StartFooter({ athleteId, lengthS, explosive, onSubmit }: StartFooterProps): ReactNode {
+  const { t } = useTranslation();
+  const start = useStartRun(athleteId);
+  const connected = useConnection(({ status }) => status === 'connected');
+  const tooSlow = !useConnection(gaugeGivesRfd) && explosive;
+  const atZero = useForce((kg) => Math.abs(kg) <= ZERO_TOLERANCE_KG);
+  const running = useLive(({ run }) => run !== null);
+  const [tried, setTried] = useState(false);
+
+  function submit(): void {
+    setTried(true);
+    if (start && atZero) onSubmit(start);
+  }
+
+  if (running)
+    return (
+      <Footer>
+        <Button large label={t('live.reopen')} onPress={() => router.replace('/live')} />
+      </Footer>
+    );
+  return (
+    <Footer>
+      {tooSlow && <Notice text={t('device.tooSlow')} />}
+      {(lengthS ?? 0) > SESSION_CAP_S && <Notice text={t('setup.overCap')} />}
+      {connected && tried && !atZero && <Notice text={t('setup.notZero')} />}
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+        <View>
+          {connected && <ForceText kind="cardTitle" />}
+          <Text kind="quiet">{lengthS === null ? ABSENT : lengthLabel(lengthS)}</Text>
+        </View>
+        {connected ? (
+          <TareButton kind="outline" />
+        ) : (
+          <Button kind="outline" label={t('setup.connect')} onPress={() => router.push('/device')} />
+        )}
+      </View>
+      <Button large label={t('setup.start')} disabled={!start || tooSlow} onPress={submit} />
+    </Footer>
+  );
+}

@@ -1,0 +1,16 @@
+import { type ReactNode, useMemo } from 'react';
+
+import { Formatter } from '@/lib/format/numbers';
+import { AccountContext, FormatContext } from '@/lib/hooks/useSignedIn';
+import { useAccount } from '@/stores/account';
+
+export function AccountProvider({ children }: { children: ReactNode }): ReactNode {
+  const account = useAccount((state) => state.account);
+  const units = useAccount((state) => state.units);
+  const format = useMemo(() => new Formatter(units ?? 'kg'), [units]);
+  return (
+    <AccountContext value={account}>
+      <FormatContext value={format}>{children}</FormatContext>
+    </AccountContext>
+  );
+}

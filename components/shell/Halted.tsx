@@ -1,0 +1,36 @@
+import type { ErrorBoundaryProps } from 'expo-router';
+import { type ReactNode, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { ButtonProps } from '@/components/ui/Button';
+import { CircleAlert } from '@/components/ui/icons';
+import { Page } from '@/components/ui/Screen';
+import { Empty } from '@/components/ui/states';
+import type { Boot } from '@/lib/hooks/useBoot';
+import { writeDraft } from '@/stores/live/review';
+
+interface HaltedProps {
+  reason: Exclude<Boot, 'starting' | 'ready'> | 'crashed';
+  action?: ButtonProps;
+}
+
+/** Takes the place of the whole app when it cannot go on. */
+export function Halted({ reason, action }: HaltedProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Page>
+      <Empty
+        icon={CircleAlert}
+        title={t(`common.halted.${reason}.title`)}
+        text={t(`common.halted.${reason}.text`)}
+        action={action}
+      />
+    </Page>
+  );
+}
+
+export function ErrorBoundary({ retry }: ErrorBoundaryProps): ReactNode {
+  const { t } = useTranslation();
+  useEffect(() => void writeDraft(), []);
+  return <Halted reason="crashed" action={{ label: t('common.retry'), onPress: retry }} />;
+}

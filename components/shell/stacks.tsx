@@ -1,0 +1,21 @@
+import { Stack } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { ONBOARDING, useStage } from '@/lib/hooks/useStage';
+
+export function PlainStack({ children }: { children?: ReactNode }): ReactNode {
+  return <Stack screenOptions={{ headerShown: false }}>{children}</Stack>;
+}
+
+export function OnboardingStack(): ReactNode {
+  const stage = useStage();
+  return (
+    <PlainStack>
+      {ONBOARDING.map((name) => (
+        <Stack.Protected key={name} guard={stage === name}>
+          <Stack.Screen name={name} />
+        </Stack.Protected>
+      ))}
+    </PlainStack>
+  );
+}

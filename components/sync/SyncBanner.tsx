@@ -1,0 +1,53 @@
+import { router } from 'expo-router';
+import { type ReactNode, useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable } from 'react-native';
+
+import { Icon } from '@/components/ui/Icon';
+import { CloudOff, CloudUpload, TriangleAlert } from '@/components/ui/icons';
+import { Text } from '@/components/ui/Text';
+import { toast } from '@/components/ui/Toasts';
+import type { Failure } from '@/lib/cloud/failure';
+import { joinFacts } from '@/lib/format/labels';
+import { useOnline } from '@/lib/hooks/useOnline';
+import { useSetAside } from '@/lib/hooks/useSetAside';
+import { useSignedIn } from '@/lib/hooks/useSignedIn';
+import { useAccount } from '@/stores/account';
+import { useLive } from '@/stores/live/state';
+
+/** Offers a retry when uploads begin to fail although the phone is online. */
+function useRetryToast(online: boolean): void {
+  const { t } = useTranslation();
+  const { syncer } = useSignedIn();
+  const failure = useAccount(({ sync, pendingCount }) => (pendingCount > 0 ? sync.failure : null));
+  const tell = useEffectEvent(function tellOf(reason: Failure | null): void {
+    if (!reason || !online || useLive.getState().guidance) return;
+    const onRetry = (): Promise<void> => syncer.sync().then(() => tellOf(useAccount.getState().sync.failure));
+    toast({ title: t('sync.failedTitle'), text: t(`account.failures.${reason}`), onRetry });
+  });
+  useEffect(() => tell(failure), [failure]);
+}
+
+export function SyncBanner(): ReactNode {
+  const { t } = useTranslation();
+  const online = useOnline();
+  const count = useAccount(({ pendingCount }) => pendingCount);
+  const refused = useAccount(({ sync }) => sync.refused.length > 0);
+  const needsAttention = Object.keys(useSetAside()).length > 0 || refused;
+  useRetryToast(online);
+  if (online && count === 0 && !needsAttention) return null;
+  return (
+    <Pressable
+      role="button"
+      onPress={() => router.push('/uploads')}
+      className="min-h-11 flex-row items-center justify-center gap-2 bg-warning-soft px-4 py-1 active:opacity-70"
+    >
+      <Icon of={needsAttention ? TriangleAlert : online ? CloudUpload : CloudOff} tone="warning" size={18} />
+      <Text kind="label" className="shrink text-warning">
+        {needsAttention
+          ? t('sync.attention')
+          : joinFacts(!online && t('sync.offline'), count > 0 && t('sync.pending', { count }))}
+      </Text>
+    </Pressable>
+  );
+}

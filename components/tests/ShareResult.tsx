@@ -1,0 +1,25 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { Printer } from '@/components/ui/icons';
+import { shareOrTell } from '@/components/ui/Toasts';
+import { resultSheetHtml } from '@/lib/format/resultSheet';
+import { useBenchmarks, useProfile } from '@/lib/hooks/useAthlete';
+import { useFormat } from '@/lib/hooks/useSignedIn';
+import { sharePage } from '@/lib/platform/share';
+import { dayOf } from '@/lib/training/dates';
+import type { SessionBundle } from '@/types/session';
+
+/** Sends one athlete's results to the share sheet as a page. */
+export function ShareResult({ tests }: { tests: SessionBundle[] }): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { athleteId, startedAt } = tests[0]!.session;
+  const profile = useProfile(athleteId).data;
+  const standing = useBenchmarks(athleteId).data;
+  if (!profile || !standing) return null;
+  const share = (): Promise<void> =>
+    sharePage(`grip-strength-${dayOf(startedAt)}`, resultSheetHtml(profile.name, tests, standing, format));
+  return <Button kind="outline" icon={Printer} label={t('tests.share')} onPress={() => shareOrTell(share)} />;
+}

@@ -1,0 +1,61 @@
+import { type Href, router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { AthleteProps } from '@/components/athletes/forAthlete';
+import { EXERCISE_ICONS } from '@/components/setup/exerciseIcons';
+import { LinkRow } from '@/components/ui/LinkRow';
+import { Page } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { dateLabel, handValuesLabel, joinFacts } from '@/lib/format/labels';
+import { useBenchmarks } from '@/lib/hooks/useAthlete';
+import { useFormat } from '@/lib/hooks/useSignedIn';
+import { valuesByHand } from '@/lib/training/perHand';
+import type { Benchmark } from '@/types/benchmark';
+
+export const TEST_CHOICES = ['maxPull', 'hold80', 'rfd', 'criticalForce', 'assessment'] as const;
+export type TestChoice = (typeof TEST_CHOICES)[number];
+
+export function testHref(type: TestChoice, athleteId: string): Href {
+  return { pathname: '/test/[type]', params: { type, athlete: athleteId } };
+}
+
+/** The latest results of one test, on the grip and edge it was last taken with. */
+export function LastResult({ type, standing }: { type: TestChoice; standing: Benchmark[] }): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const last = standing.find(({ testType }) => testType === type);
+  if (!last) return null;
+  const values = valuesByHand(standing.filter(({ sessionId }) => sessionId === last.sessionId));
+  return (
+    <Text kind="label" className="text-accent">
+      {t('tests.last', {
+        result: joinFacts(handValuesLabel(values, format, last.unit), dateLabel(last.date)),
+      })}
+    </Text>
+  );
+}
+
+export function TestLinks({ athleteId }: AthleteProps): ReactNode {
+  const { t } = useTranslation();
+  const standing = useBenchmarks(athleteId).data ?? [];
+  return TEST_CHOICES.map((type) => (
+    <LinkRow
+      key={type}
+      icon={EXERCISE_ICONS[type]}
+      title={t(`common.exercises.${type}`)}
+      detail={t(`tests.about.${type}.question`)}
+      onPress={() => router.push(testHref(type, athleteId))}
+    >
+      <LastResult type={type} standing={standing} />
+    </LinkRow>
+  ));
+}
+
+export function TakeTest({ athleteId }: AthleteProps): ReactNode {
+  return (
+    <Page>
+      <TestLinks athleteId={athleteId} />
+    </Page>
+  );
+}

@@ -1,0 +1,109 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { router, useLocalSearchParams } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { FormProvider, useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import type { AthleteProps } from '@/components/athletes/forAthlete';
+import { PlacementFields } from '@/components/setup/PlacementFields';
+import { SetupScreen } from '@/components/setup/SetupScreen';
+import { StartFooter } from '@/components/setup/StartFooter';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Notice } from '@/components/ui/Notice';
+import { Footer, Page } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { Toggle } from '@/components/ui/Toggle';
+import { type RunRequest, useLastSetup } from '@/lib/hooks/useStartRun';
+import { assessmentParts, type TestChoices, testSetup, testsLengthS } from '@/lib/training/assessment';
+import { currentMaxKg } from '@/lib/training/benchmarks';
+import { defaultSetup, EXERCISES, handsOf } from '@/lib/training/exercises';
+import { gaugeGivesRfd, useConnection } from '@/stores/connection';
+import type { Benchmark } from '@/types/benchmark';
+import { setupSchema } from '@/types/setup';
+
+import { RigDrawing } from './RigDrawing';
+import { LastResult, TEST_CHOICES, type TestChoice } from './TestLinks';
+
+const choicesSchema = setupSchema.pick({ hand: true, grip: true, edgeMm: true });
+
+function TestForm({
+  athleteId,
+  type,
+  usable,
+}: AthleteProps & { type: TestChoice; usable: Benchmark[] }): ReactNode {
+  const { t } = useTranslation();
+  const givesRfd = useConnection(gaugeGivesRfd);
+  const assessment = type === 'assessment';
+  const parts = assessment ? assessmentParts(givesRfd) : [type];
+  const testType = parts[0]!;
+  const params = useLocalSearchParams();
+  const lastSetup = useLastSetup(athleteId, 'test') ?? defaultSetup(testType);
+  const { grip, edgeMm } = usable[0] ?? lastSetup;
+  const asked = choicesSchema.safeParse({
+    hand: params.hand,
+    grip: params.grip,
+    edgeMm: Number(params.edgeMm),
+  }).data;
+  const form = useForm({
+    resolver: zodResolver(choicesSchema),
+    mode: 'onTouched',
+    defaultValues: asked ?? { hand: lastSetup.hand, grip, edgeMm },
+  });
+  const choices = useWatch({ control: form.control }) as TestChoices;
+  const [warmUp, setWarmUp] = useState(true);
+  const maxKg = currentMaxKg(usable, choices);
+  const needsMax = type === 'hold80' && handsOf(choices.hand).some((hand) => !(hand in maxKg));
+  const requestFor = (valid: TestChoices): RunRequest => ({
+    mode: 'test',
+    testType,
+    setup: testSetup(testType, valid, maxKg),
+    assessment,
+    warmUp,
+  });
+
+  return (
+    <FormProvider {...form}>
+      <Page>
+        <Text>{t(`tests.about.${type}.measures`)}</Text>
+        <LastResult type={type} standing={usable} />
+        <Card>
+          <RigDrawing />
+          <Text kind="quiet">{t('tests.setUp')}</Text>
+          <Text kind="label">{t(`tests.about.${type}.protocol`)}</Text>
+        </Card>
+        {assessment && !givesRfd && <Notice tone="accent" text={t('tests.withoutRfd')} />}
+        <PlacementFields />
+        <Toggle label={t('tests.warmUp')} hint={t('tests.warmUpHint')} value={warmUp} onChange={setWarmUp} />
+      </Page>
+      {needsMax ? (
+        <Footer>
+          <Notice tone="accent" title={t('tests.needsMaxTitle')} text={t('tests.needsMaxText')} />
+          <Button
+            large
+            label={t('plan.takeTest')}
+            onPress={() => router.setParams({ type: 'maxPull', ...choices })}
+          />
+        </Footer>
+      ) : (
+        <StartFooter
+          athleteId={athleteId}
+          lengthS={testsLengthS(parts, choices)}
+          explosive={EXERCISES[testType].explosive}
+          onSubmit={(start) => form.handleSubmit((valid) => start(requestFor(valid)))()}
+        />
+      )}
+    </FormProvider>
+  );
+}
+
+export function TestScreen({ athleteId }: AthleteProps): ReactNode {
+  const { t } = useTranslation();
+  const type = z.enum(TEST_CHOICES).catch('maxPull').parse(useLocalSearchParams().type);
+  return (
+    <SetupScreen athleteId={athleteId} title={t(`common.exercises.${type}`)}>
+      {(usable) => <TestForm key={type} athleteId={athleteId} type={type} usable={usable} />}
+    </SetupScreen>
+  );
+}

@@ -1,0 +1,100 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { z } from 'zod';
+
+import type { AthleteProps } from '@/components/athletes/forAthlete';
+import { sessionHref } from '@/components/history/SessionCard';
+import { Button } from '@/components/ui/Button';
+import { PressableCard } from '@/components/ui/Card';
+import { CardList } from '@/components/ui/CardList';
+import { Heading } from '@/components/ui/Heading';
+import { Screen } from '@/components/ui/Screen';
+import { Loaded } from '@/components/ui/states';
+import { Text } from '@/components/ui/Text';
+import { dateLabel, joinFacts } from '@/lib/format/labels';
+import { changeLabel, relativeLabel, verdictLabel } from '@/lib/format/testReport';
+import { useBenchmarks } from '@/lib/hooks/useAthlete';
+import { useFormat } from '@/lib/hooks/useSignedIn';
+import type { Benchmark } from '@/types/benchmark';
+import { TEST_TYPES } from '@/types/common';
+
+import { NoBenchmarks } from './BenchmarkList';
+import { TrendCard } from './TrendCard';
+
+function ResultRow({ mark, previous }: { mark: Benchmark; previous?: Benchmark }): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  return (
+    <PressableCard
+      onPress={() => router.push(sessionHref(mark.sessionId, mark.athleteId))}
+      className="gap-1 py-3"
+    >
+      <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
+        <Text kind="label">{joinFacts(dateLabel(mark.date), t(`common.hands.${mark.hand}`))}</Text>
+        <Text kind="cardTitle">{format.value(mark.value, mark.unit)}</Text>
+      </View>
+      <Text kind="quiet">
+        {joinFacts(
+          relativeLabel(mark, format),
+          previous ? changeLabel(previous, mark, format) : t('tests.firstResult'),
+          previous && verdictLabel(previous, mark),
+        )}
+      </Text>
+    </PressableCard>
+  );
+}
+
+export function TrendScreen({ athleteId }: AthleteProps): ReactNode {
+  const { t } = useTranslation();
+  const { grip, edgeMm, ...params } = useLocalSearchParams();
+  const type = z.enum(TEST_TYPES).catch('maxPull').parse(params.testType);
+
+  function trend(standing: Benchmark[]): ReactNode {
+    const marks = standing.filter(
+      (mark) => mark.testType === type && mark.grip === grip && mark.edgeMm === Number(edgeMm),
+    );
+    if (marks.length === 0) return <NoBenchmarks athleteId={athleteId} />;
+    const header = (
+      <View className="gap-4">
+        <TrendCard marks={marks} />
+        <Button
+          kind="outline"
+          label={t('tests.retestAction')}
+          onPress={() =>
+            router.push({
+              pathname: '/test/[type]',
+              params: {
+                type,
+                athlete: athleteId,
+                grip,
+                edgeMm,
+                hand: marks[0]!.hand === 'both' ? 'both' : 'alternate',
+              },
+            })
+          }
+        />
+        <Heading>{t('tests.results')}</Heading>
+      </View>
+    );
+    return (
+      <CardList
+        data={marks}
+        ListHeaderComponent={header}
+        renderItem={({ item }) => (
+          <ResultRow
+            mark={item}
+            previous={marks.find(({ hand, date }) => hand === item.hand && date < item.date)}
+          />
+        )}
+      />
+    );
+  }
+
+  return (
+    <Screen title={t(`common.exercises.${type}`)}>
+      <Loaded query={useBenchmarks(athleteId)}>{trend}</Loaded>
+    </Screen>
+  );
+}

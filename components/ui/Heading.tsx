@@ -1,0 +1,11 @@
+import type { ReactNode } from 'react';
+
+import { Text } from './Text';
+
+export function Heading({ children }: { children: string }): ReactNode {
+  return (
+    <Text kind="heading" role="heading" aria-level={2}>
+      {children}
+    </Text>
+  );
+}

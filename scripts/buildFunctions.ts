@@ -1,0 +1,4 @@
+import { bundleFunctions } from './functionsBundle';
+import { main } from './processes';
+
+main(bundleFunctions);

@@ -1,0 +1,44 @@
+import { parse } from 'papaparse';
+
+import { parseTyped } from '@/lib/format/typedNumber';
+import { createBatch, type SampleBatch } from '@/lib/measure/sampleBatch';
+
+/** A `time,weight` line, in any letter case and with any separator, which it captures. */
+const HEADER = /^[ "]*time(?: *\(s\))?[ "]*([,;\t|])[ "]*weight(?: *\(kg\))?[ \t",;|]*$/im;
+/** A stream can open with this many samples left over from an earlier one. */
+const MOST_STALE = 100;
+
+/** Spreadsheets save "Unicode text" as UTF-16. */
+export function decodeText(bytes: Uint8Array): string {
+  return new TextDecoder(bytes[0] === 0xff ? 'utf-16le' : bytes[0] === 0xfe ? 'utf-16be' : 'utf-8').decode(
+    bytes,
+  );
+}
+
+/** The samples under a file's `time,weight` line, in s and kg. Throws the reason when there are none to trust. */
+export function readSamples(file: string): SampleBatch {
+  const text = file.replace(/\r\n?/g, '\n');
+  const header = HEADER.exec(text);
+  if (!header) throw new Error('No samples: the file has no "time,weight" line.');
+  const headerLine = text.slice(0, header.index).split('\n').length;
+  const rows = parse<string[]>(text.slice(header.index), { delimiter: header[1] }).data;
+  const batch = createBatch(rows.length);
+
+  for (const [offset, row] of rows.entries()) {
+    if (offset === 0 || row.every((cell) => cell.trim() === '')) continue;
+    const [seconds, kg, ...extra] = row.map(parseTyped);
+    const line = headerLine + offset;
+    if (!Number.isFinite(seconds) || !Number.isFinite(kg) || extra.some((cell) => cell !== null)) {
+      throw new Error(`Line ${line} is not a time and a weight.`);
+    }
+    const timeMs = seconds! * 1000;
+    if (timeMs < (batch.timeMs[batch.count - 1] ?? -Infinity)) {
+      if (batch.count > MOST_STALE) throw new Error(`Time runs backwards at line ${line}.`);
+      batch.count = 0;
+    }
+    batch.timeMs[batch.count] = timeMs;
+    batch.kg[batch.count++] = kg!;
+  }
+  if (batch.count === 0) throw new Error('No samples: nothing follows the "time,weight" line.');
+  return batch;
+}
