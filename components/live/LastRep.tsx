@@ -26,7 +26,7 @@ export function LastRep({ start, lastTime }: { start: SessionStart; lastTime?: L
       {},
     ),
   );
-  const { hand: upcoming } = useGuidance('hand');
+  const { hand: upcoming = 'both' } = useGuidance('hand');
   const rep = reps.at(-1);
   if (!rep)
     return (
@@ -49,7 +49,10 @@ export function LastRep({ start, lastTime }: { start: SessionStart; lastTime?: L
           <Text kind="quiet">{joinFacts(t('live.lastRep'), t(`common.hands.${rep.hand}`))}</Text>
           {best !== undefined && (
             <Text kind="label">
-              {t('live.bestSoFar', { value: format.value(best, QUANTITY[repMetric]) })}
+              {t('live.bestSoFar', {
+                hand: t(`common.hands.${upcoming}`),
+                value: format.value(best, QUANTITY[repMetric]),
+              })}
             </Text>
           )}
         </View>

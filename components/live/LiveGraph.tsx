@@ -69,7 +69,9 @@ export function LiveGraph({ run, bestKg }: { run: Run; bestKg?: PerHand<number> 
               plot={plot}
               value={targetKg}
               tone="success"
-              label={t('live.target', { load: format.value(targetKg) })}
+              label={t(effort || routine.thresholdKg ? 'live.target' : 'live.halfOfMax', {
+                load: format.value(targetKg),
+              })}
             />
           )}
           {best !== undefined && (

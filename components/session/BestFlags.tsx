@@ -25,10 +25,9 @@ export function BestFlags({ session }: { session: Session }): ReactNode {
 
   function lineOf({ hand, metric, value, previous }: BestFlag): string {
     const quantity = QUANTITY[metric];
-    return joinFacts(
-      t(`common.hands.${hand}`),
-      `${t(`metrics.${metric}.name`)} ${format.value(value, quantity)} (${format.delta(previous, value, quantity)})`,
-    );
+    const gain = format.delta(previous, value, quantity);
+    const line = `${t(`metrics.${metric}.name`)} ${format.value(value, quantity)}`;
+    return joinFacts(t(`common.hands.${hand}`), Number(gain) > 0 ? `${line} (${gain})` : line);
   }
 
   // A test's own result says when it is the first.

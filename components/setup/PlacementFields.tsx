@@ -21,6 +21,7 @@ export function PlacementFields(): ReactNode {
         name="grip"
         label={t('setup.grip')}
         options={GRIPS}
+        optionClassName="min-w-[30%] px-1"
         labelOf={(grip) => t(`common.grips.${grip}`)}
       />
       <FormNumber name="edgeMm" label={t('setup.edge')} limit={LIMITS.edgeMm} />

@@ -21,7 +21,9 @@ export function Dialog({ title, text, actions, onDismiss }: DialogProps): ReactN
         <AlertDialog.Overlay className="absolute inset-0 items-center justify-center bg-scrim/70 p-4">
           <AlertDialog.Content className="max-h-[85vh] w-[88vw] max-w-sm rounded-lg border border-border bg-card">
             <ScrollView contentContainerClassName="gap-2 p-5">
-              <AlertDialog.Title className="font-strong text-xl text-foreground">{title}</AlertDialog.Title>
+              <AlertDialog.Title role="heading" className="font-strong text-xl text-foreground">
+                {title}
+              </AlertDialog.Title>
               <AlertDialog.Description className="font-regular text-base text-quiet">
                 {text}
               </AlertDialog.Description>

@@ -83,12 +83,13 @@ export function NumberField(props: NumberFieldProps): ReactNode {
             ref={inputRef}
             aria-label={label}
             value={text}
+
             onChangeText={type}
             onBlur={onBlur}
             inputMode={limit.whole ? 'numeric' : 'decimal'}
             returnKeyType="done"
             maxFontSizeMultiplier={1.3}
-            className="w-[68px] text-center font-strong text-[18px] text-foreground"
+            className="w-[68px] bg-muted text-center font-strong text-[18px] text-foreground"
             style={TABULAR}
           />
           <IconButton icon={Plus} label={t('common.increase', { label })} onPress={() => stepBy(1)} />

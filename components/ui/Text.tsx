@@ -27,7 +27,8 @@ export const DENSE = 1.15;
 export const TABULAR: TextStyle = { fontVariant: ['tabular-nums'] };
 
 export function Text({ kind, className, style, ...props }: TextProps & VariantProps<typeof look>): ReactNode {
-  // Inter's tabular set also widens hyphens and spaces, so text with no digits goes without it.
-  const digits = /\d/.test(String(props.children)) ? TABULAR : null;
+  // Inter's tabular set also widens hyphens and spaces, so it is kept for figures.
+  const text = String(props.children);
+  const digits = /\d/.test(text) && !text.includes('-') ? TABULAR : null;
   return <NativeText className={classes(look({ kind }), className)} style={[digits, style]} {...props} />;
 }

@@ -14,10 +14,16 @@ export interface ProgressPoint {
   loadKg: number | null;
 }
 
+/** Holding a set load says little about peak or speed, so for those it counts only when there is nothing else. */
+function telling(sessions: Session[], metric: ProgressMetric): Session[] {
+  const allOut = sessions.filter(({ thresholdKg }) => !thresholdKg);
+  return metric === 'longestHoldS' || metric === 'qualityScore' || allOut.length === 0 ? sessions : allOut;
+}
+
 /** One point for each hand and local day, oldest first: the day's best, or its average quality. */
 export function progressLines(sessions: Session[], metric: ProgressMetric): PerHand<ProgressPoint[]> {
   const days = sort(
-    group(sessions, (session) => +startOfDay(session.startedAt)),
+    group(telling(sessions, metric), (session) => +startOfDay(session.startedAt)),
     ([at]) => at,
   );
   return perHand((hand) => {

@@ -57,7 +57,7 @@ export const common = {
   },
   units: { kg: 'kg', lb: 'lb', s: 's', rate: '{{weight}}/s' },
   dates: {
-    day: 'd MMM yyyy',
+    day: 'd\u00a0MMM\u00a0yyyy',
     shortDay: 'd MMM',
     weekday: 'EEE d MMM',
     month: 'MMMM yyyy',

@@ -11,7 +11,7 @@ export const device = {
   retrying: 'Looking for the gauge: {{seconds}} s left.',
   battery: 'Battery {{percent}}%',
   firmware: 'Firmware {{version}}',
-  rate: '{{hz}} samples/s',
+  rate: '{{hz}}\u00a0samples/s',
   lowBattery: { title: 'Gauge battery is low', text: 'Charge or replace it soon. It may switch off.' },
   tooSlow: 'This gauge sends fewer than 50 samples a second, too few to measure RFD or power.',
   force: 'Force',

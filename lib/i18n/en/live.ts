@@ -27,8 +27,9 @@ export const live = {
   graph: 'Force over the last 10 seconds',
   now: 'now',
   target: 'Target {{load}}',
-  best: 'Best {{load}}',
-  bestSoFar: 'Best so far {{value}}',
+  halfOfMax: 'Half of max, {{load}}',
+  best: 'Previous best {{load}}',
+  bestSoFar: '{{hand}} best {{value}}',
   lastRep: 'Last rep',
   lastTime: 'was {{value}}',
   hints: {

@@ -40,7 +40,7 @@ export const tests = {
   },
   last: 'Last: {{result}}',
   warmUp: 'Guided warm-up first',
-  warmUpHint: 'Four pulls at rising loads, about 3 min.',
+  warmUpHint: 'Four pulls at rising loads, about 3\u00a0min.',
   needsMaxTitle: 'Max Pull comes first',
   needsMaxText: 'The load is 80% of your max, and there is none yet for this hand, grip and edge.',
   withoutRfd: 'This gauge is too slow to measure RFD, so that part is left out.',

@@ -1,0 +1,154 @@
+import { range } from 'es-toolkit';
+import { readFileSync } from 'node:fs';
+
+import { onServer } from '@/tests/support/emulator';
+import { expect, test } from '@/tests/support/fixtures';
+import { pulls } from '@/tests/support/force';
+
+async function linkedPhones(newPhone) {
+  const athlete = await (await newPhone()).signUp({ name: 'Linked Athlete' });
+  const coach = await (await newPhone()).signUp({ role: 'Coach', name: 'Gym Coach' });
+  await Promise.all([athlete.uploaded(), coach.uploaded()]);
+  await athlete.tab('Profile');
+  await athlete.tap('Generate invite code');
+  const code = await athlete.text(/^[A-Z\d]{6}$/).innerText();
+  await coach.tab('Coach', 'Athletes');
+  await coach.tap('Enter invite code');
+  await coach.fill({ 'Invite code': ` ${code.toLowerCase()} ` });
+  await coach.tap('Link athlete');
+  await expect(coach.button(/^Linked Athlete/)).toBeVisible();
+  return { athlete, coach };
+}
+
+/** From an athlete's overview to the summary of a Max Pull. */
+async function assess(coach, name, peakKg) {
+  await coach.tap('Record a session');
+  await coach.startTest('Max Pull');
+  await coach.sees(name);
+  await coach.play(pulls([peakKg, peakKg - 1, peakKg - 2]));
+  await coach.reps();
+  await coach.sees(name);
+}
+
+test('a linked athlete shows live and read-only, until they revoke @check-09', async ({ newPhone }) => {
+  const { athlete, coach } = await linkedPhones(newPhone);
+  await coach.tap(/^Linked Athlete/);
+  await coach.choose('History');
+  await coach.sees('No sessions yet');
+  await athlete.connect();
+  await athlete.recordMax([40]);
+  await coach.tap(/Left\s40\.0/);
+  await coach.tap(/^Rep 1/);
+  await coach.sees('Peak 40.0 kg');
+  await expect(coach.button(/Exclude|Delete/)).toHaveCount(0);
+  await coach.tap('Back');
+  expect(
+    (await coach.storedKeys()).filter((key) => key.includes(athlete.uid) || key.endsWith('.trace')),
+  ).toEqual([]);
+
+  await athlete.tab('Profile');
+  await athlete.sees('Gym Coach');
+  await athlete.confirm('Revoke');
+  await coach.sees('No access to this athlete');
+  await coach.seesNo('40.0');
+  await coach.page.goto('/coach/athletes');
+  await coach.sees('No athletes yet');
+});
+
+test('a plan asks for a max, then starts at 70% of it and steps up after a good week @check-10', async ({
+  phone,
+}) => {
+  await phone.tab('Coach');
+  await phone.startTest('Take the Max Pull test', 'Alternate');
+  await phone.play(pulls([40, 50, 39, 49, 38, 48]));
+  await phone.tap('Save');
+  await phone.tab('Coach');
+  await phone.tap('Create plan');
+  await expect(phone.text(/% of max$/)).toHaveText(['70% of max', '75% of max', '80% of max', '60% of max']);
+  await phone.sees('5 × 7 s · Left 28.0 kg · Right 35.0 kg');
+
+  await phone.tab('Home');
+  await phone.tap('Start today’s session');
+  await phone.start();
+  await phone.tap('Skip warm-up');
+  await phone.play(
+    pulls(
+      range(10).map((i) => (i % 2 ? 36 : 29)),
+      7,
+    ),
+  );
+  await phone.tap('Save');
+  await phone.tab('Coach');
+  await phone.sees('6 × 7 s · Left 30.0 kg · Right 37.5 kg');
+  await phone
+    .button(/To do$/)
+    .first()
+    .click();
+  await phone.role('switch', 'Mark as done').click();
+  await phone.tap('Back');
+  await expect(phone.button(/Done$/)).toHaveCount(2);
+  await phone.uploaded();
+});
+
+test('three walk-ins offline and a linked athlete each get their own result @gym', async ({ newPhone }) => {
+  const { athlete, coach } = await linkedPhones(newPhone);
+  const walkIns = { 'Walk-in A': 31, 'Walk-in É': 42, 'Walk-in C': 53 };
+  await coach.connect();
+  await coach.tap(/^Linked Athlete/);
+  await assess(coach, 'Linked Athlete', 64);
+  await coach.context.setOffline(true);
+  await coach.tap('Save');
+  for (const [name, peakKg] of Object.entries(walkIns)) {
+    await coach.tap('Add managed athlete');
+    await coach.fill({ Name: name });
+    await coach.role('switch', /accept/).click();
+    await coach.tap('Add athlete');
+    await assess(coach, name, peakKg);
+    await coach.tap('Save');
+  }
+  await coach.sees('7 items waiting to upload');
+  await coach.context.setOffline(false);
+  await coach.uploaded();
+
+  await expect(coach.button(/Max Pull/)).toHaveText([
+    /Linked Athlete.*64\.0/,
+    /Walk-in A.*31\.0/,
+    /Walk-in C.*53\.0/,
+    /Walk-in É.*42\.0/,
+  ]);
+  expect(await onServer('sessions', 'athleteId', coach.uid)).toEqual([]);
+  expect(await onServer('benchmarks', 'ownerUserId', athlete.uid)).toMatchObject([{ value: 64 }]);
+  for (const { id, name } of await onServer('athleteProfiles', 'managedByCoachId', coach.uid)) {
+    expect(await onServer('benchmarks', 'athleteId', id)).toMatchObject([{ value: walkIns[name] }]);
+  }
+  await athlete.page.goto('/');
+  await athlete.tap(/Left\s64\.0/);
+  await athlete.sees('Recorded by a coach');
+
+  await coach.fill({ 'Search by name': ' walk-in e' });
+  await expect(coach.button(/Max Pull/)).toHaveCount(1);
+  await coach.tap(/^Walk-in É/);
+  await coach.tap('Edit athlete');
+  await coach.confirm('Delete athlete', 'Delete');
+  await coach.sees('No athlete has that name');
+  await expect.poll(() => onServer('sessions', 'ownerUserId', coach.uid)).toHaveLength(2);
+  await coach.tab('Home');
+  await coach.sees('Run your first test');
+});
+
+test('a recording for an athlete who has revoked can be exported or discarded', async ({ newPhone }) => {
+  const { athlete, coach } = await linkedPhones(newPhone);
+  await coach.connect();
+  await coach.tap(/^Linked Athlete/);
+  await assess(coach, 'Linked Athlete', 64);
+  await athlete.confirm('Revoke');
+  await athlete.sees('No coach is linked');
+  await coach.tap('Save');
+  await coach.tap('Some data needs your attention');
+  await coach.sees('This athlete is no longer linked to you');
+  const download = coach.page.waitForEvent('download');
+  await coach.tap('Export');
+  expect(readFileSync(await (await download).path(), 'utf8')).toContain(',64,');
+  await coach.confirm('Discard');
+  await coach.sees('Everything is uploaded');
+});

@@ -1,0 +1,61 @@
+import { initializeApp } from 'firebase/app';
+import {
+  collection,
+  connectFirestoreEmulator,
+  getDocs,
+  getFirestore,
+  query,
+  setLogLevel,
+  where,
+} from 'firebase/firestore/lite';
+import { randomUUID } from 'node:crypto';
+
+import { emulators } from '@/firebase.json';
+import { DEMO_PROJECT } from '@/scripts/emulators';
+
+setLogLevel('silent');
+
+/** A client of the emulator: as the server for 'owner', signed out for null, or else as that uid. */
+export function firestoreAs(uid, projectId = DEMO_PROJECT) {
+  const db = getFirestore(initializeApp({ projectId }, randomUUID()));
+  const mockUserToken = uid === 'owner' ? uid : uid && { sub: uid };
+  connectFirestoreEmulator(db, emulators.firestore.host, emulators.firestore.port, { mockUserToken });
+  return db;
+}
+
+export const serverDb = firestoreAs('owner');
+
+export async function onServer(name, field, value) {
+  return (await getDocs(query(collection(serverDb, name), where(field, '==', value)))).docs.map((each) =>
+    each.data(),
+  );
+}
+
+async function post({ host, port }, path, body, token) {
+  const headers = { 'content-type': 'application/json', ...(token && { authorization: `Bearer ${token}` }) };
+  return (
+    await fetch(`http://${host}:${port}/${path}`, { method: 'POST', headers, body: JSON.stringify(body) })
+  ).json();
+}
+
+/** A user of the Auth emulator. `call` gives a function's result, or the reason it refused. */
+export async function newUser(role) {
+  const email = `${randomUUID()}@example.com`;
+  const account = { email, password: 'chalky-hands', returnSecureToken: true };
+  const { localId: uid, idToken } = await post(
+    emulators.auth,
+    'identitytoolkit.googleapis.com/v1/accounts:signUp?key=demo',
+    account,
+  );
+  async function call(name, data = {}, token = idToken) {
+    const { result, error } = await post(
+      emulators.functions,
+      `${DEMO_PROJECT}/us-central1/${name}`,
+      { data },
+      token,
+    );
+    return error ? (error.details?.reason ?? error.status) : result;
+  }
+  if (role) await call('registerAccount', { role });
+  return { uid, email, call };
+}

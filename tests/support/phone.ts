@@ -1,0 +1,206 @@
+import { expect } from '@playwright/test';
+import { subDays } from 'date-fns';
+import { randomUUID } from 'node:crypto';
+
+import { saveSession } from '@/lib/db/edits';
+import { APP_URL } from '@/scripts/launch';
+
+import { installFakeBluetooth } from './fakeWebBluetooth';
+import { pulls, sampled } from './force';
+import { memoryDisk, openStore } from './memoryDisk';
+import { sessionOf } from './sessions';
+
+export const PASSWORD = 'chalky-hands';
+
+/** So that no test runs across the phone's midnight. */
+function zoneAtNoon() {
+  const hoursAhead = new Date().getUTCHours() - 12;
+  return `Etc/GMT${hoursAhead < 0 ? '' : '+'}${hoursAhead}`;
+}
+
+/** One browser context, used as a person uses a phone. */
+export class Phone {
+  /** Uncaught errors, and requests to anywhere but this machine. */
+  faults = [];
+
+  static async open(browser, { clock, ...options } = {}) {
+    const context = await browser.newContext({
+      baseURL: APP_URL,
+      viewport: { width: 390, height: 844 },
+      reducedMotion: 'reduce',
+      timezoneId: zoneAtNoon(),
+      ...options,
+    });
+    // The bench's TypeScript loader wraps functions in a helper that a page does not have.
+    await context.addInitScript(`window.__name = (f) => f; (${installFakeBluetooth})()`);
+    if (clock) await context.clock.install({ time: clock });
+    const phone = Object.assign(new Phone(), { context, page: await context.newPage() });
+    phone.page.on('pageerror', (error) => phone.faults.push(error.stack));
+    for (const event of ['requestfinished', 'requestfailed']) {
+      phone.page.on(event, (request) => {
+        const left =
+          /^https?:\/\/(?!127\.0\.0\.1)/.test(request.url()) && request.failure()?.errorText !== 'csp';
+        if (left) phone.faults.push(request.url());
+      });
+    }
+    await phone.page.goto('/');
+    return phone;
+  }
+
+  role = (role, name) => this.page.getByRole(role, { name, exact: true });
+  button = (name) => this.role('button', name);
+  field = (name) => this.role('textbox', name);
+  /** Text on the screen in front. */
+  text = (text) => this.page.getByText(text).and(this.page.locator(':visible:not([aria-hidden=true] *)'));
+
+  tap = (name) => this.button(name).last().click();
+  choose = (name) => this.role('radio', name).last().click();
+  sees = (text) => expect(this.text(text).first()).toBeVisible();
+  seesNo = (text) => expect(this.text(text)).toHaveCount(0);
+  uploaded = () => this.seesNo(/waiting to upload/);
+
+  async tab(...names) {
+    for (const name of names) await this.role('tab', name).click();
+  }
+
+  async fill(values) {
+    for (const [name, value] of Object.entries(values)) await this.field(name).fill(String(value));
+  }
+
+  async signUp({ role = 'Athlete', name = 'Test Athlete', accepted = false } = {}) {
+    this.email = `${randomUUID().slice(0, 8)}@example.com`;
+    if (!accepted) await this.tap('I understand and accept');
+    await this.fill({ 'E-mail': this.email, Password: PASSWORD });
+    const answer = this.page.waitForResponse(
+      (response) => /signUp/.test(response.url()) && response.request().method() === 'POST',
+    );
+    await this.tap('Create account');
+    this.uid = (await (await answer).json()).localId;
+    await this.tap(new RegExp(`^${role}`));
+    await this.fill({ Name: name, 'Body weight (kg)': 70 });
+    await this.tap('Continue');
+    await this.sees('Run your first test');
+    return this;
+  }
+
+  async signIn({ email, uid }, { accepted = false } = {}) {
+    Object.assign(this, { email, uid });
+    if (!accepted) await this.tap('I understand and accept');
+    await this.tap('I already have an account');
+    await this.fill({ 'E-mail': email, Password: PASSWORD });
+    await this.tap('Sign in');
+    return this;
+  }
+
+  async signOut() {
+    await this.tab('Profile');
+    await this.confirm('Sign out');
+  }
+
+  async confirm(name, confirmation = name) {
+    await this.tap(name);
+    await this.page.getByRole('alertdialog').last().getByRole('button', { name: confirmation }).click();
+  }
+
+  setGauge = (fields) => this.page.evaluate((given) => void Object.assign(window.gauge, given), fields);
+  switchGaugeOff = () => this.page.evaluate(() => window.gauge.switchOff());
+  playSamples = (samples) =>
+    this.page.evaluate((json) => window.gauge.play(JSON.parse(json)), JSON.stringify(samples));
+  play = (moves) => this.playSamples(sampled(moves));
+
+  async connect() {
+    await this.tap(/^Device:/);
+    await this.tap('Search for gauges');
+    await expect(this.button('Tare')).toBeVisible();
+    await this.tap('Back');
+  }
+
+  async start() {
+    await this.tap('Start');
+    await expect(this.button('Minimise')).toBeVisible();
+  }
+
+  async startMode(mode, values = {}, hand = 'Left') {
+    await this.button(new RegExp(`^${mode}`))
+      .first()
+      .click();
+    await this.choose(hand);
+    await this.fill(values);
+    await this.start();
+  }
+
+  /** From a list of tests, with no warm-up. */
+  async startTest(test, hand = 'Left') {
+    await this.tap(new RegExp(`^${test}`));
+    await this.choose(hand);
+    await this.role('switch', 'Guided warm-up first').click();
+    await this.start();
+  }
+
+  async recordMax(peaksKg) {
+    await this.tab('Home');
+    await this.startMode('Maximum Strength', { Reps: peaksKg.length });
+    await this.play(pulls(peaksKg));
+    await this.tap('Save');
+    await expect(this.button('Compare')).toBeVisible();
+  }
+
+  /** What a screen reader says of each row of the rep table. */
+  async reps() {
+    const rows = this.button(/^Rep \d/);
+    await expect(rows.first()).toBeVisible();
+    return rows.evaluateAll((all) => all.map((row) => row.ariaLabel.replaceAll('\u00a0', ' ')));
+  }
+
+  /** Lets `fill` work on a store in memory, copies that into the browser's, and starts the app again. */
+  async seed(fill) {
+    await this.uploaded();
+    const disk = memoryDisk();
+    await fill(await openStore(disk, this.uid));
+    await this.page.goto('/metadata.json');
+    for (const area of ['texts', 'files']) {
+      const entries = [...disk[area].map].map(([key, value]) => [key, area === 'files' ? [...value] : value]);
+      await this.page.evaluate(inArea, [area, JSON.stringify(entries)]);
+    }
+    await this.page.goto('/');
+  }
+
+  /** `made` is a list of arguments for `sessionOf`. */
+  seedSessions(made) {
+    return this.seed(async (store) => {
+      for (const [exercise, peaksKg, fields, review] of made) {
+        await saveSession(
+          store,
+          sessionOf(
+            exercise,
+            peaksKg,
+            { id: randomUUID(), ownerUserId: this.uid, startedAt: daysAgo(1), ...fields },
+            review,
+          ),
+        );
+      }
+    });
+  }
+
+  async storedKeys() {
+    return [
+      ...(await this.page.evaluate(inArea, ['texts', '[]'])),
+      ...(await this.page.evaluate(inArea, ['files', '[]'])),
+    ];
+  }
+}
+
+export const daysAgo = (days) => +subDays(Date.now(), days);
+
+/** Runs in the page. Writes entries to one of the app's two databases and returns all of its keys. */
+async function inArea([area, json]) {
+  const opening = indexedDB.open(`grip-strength-${area}`);
+  opening.onupgradeneeded = () => opening.result.createObjectStore(area);
+  await new Promise((resolve) => (opening.onsuccess = resolve));
+  const store = opening.result.transaction(area, 'readwrite').objectStore(area);
+  for (const [key, value] of JSON.parse(json))
+    store.put(area === 'files' ? Uint8Array.from(value) : value, key);
+  const keys = store.getAllKeys();
+  await new Promise((resolve) => (store.transaction.oncomplete = resolve));
+  return keys.result;
+}

@@ -1,0 +1,64 @@
+import { Recorder } from '@/lib/measure/recorder';
+import { defaultSetup } from '@/lib/training/exercises';
+import { routineFor } from '@/lib/training/routine';
+import { bundleOf, sessionStart } from '@/lib/training/session';
+import { TEST_TYPES } from '@/types/common';
+import { BLANK_REVIEW } from '@/types/draft';
+
+import { batchOf, pulls, sampled } from './force';
+
+let made = 0;
+
+export function startOf(exercise = 'max', fields = {}) {
+  const isTest = TEST_TYPES.includes(exercise);
+  const uid = fields.ownerUserId ?? 'me';
+  return sessionStart({
+    ...defaultSetup(exercise),
+    hand: 'left',
+    id: `session-${++made}`,
+    ownerUserId: uid,
+    athleteId: uid,
+    recordedByUserId: uid,
+    mode: isTest ? 'test' : exercise,
+    testType: isTest ? exercise : null,
+    planItemId: null,
+    assessmentId: null,
+    maxKg: {},
+    startedAt: Date.UTC(2026, 5, 15, 12),
+    bodyWeightKg: 70,
+    gaugeKind: 'progressor',
+    demo: false,
+    ...fields,
+  });
+}
+
+/** What the app would save after recording these samples. */
+export function recorded(start, samples, review = {}) {
+  const recorder = new Recorder(routineFor(start));
+  recorder.push(batchOf(samples));
+  recorder.end();
+  return bundleOf(start, recorder, { ...BLANK_REVIEW, ...review });
+}
+
+export const sessionOf = (exercise, peaksKg, fields = {}, review = {}) =>
+  recorded(startOf(exercise, fields), sampled(pulls(peaksKg)), review);
+
+export const PROFILE_FACTS = {
+  name: 'Test Athlete',
+  bodyWeightKg: 70,
+  dominantHand: null,
+  birthYear: null,
+  units: 'kg',
+  safetyAcceptedAt: 1,
+};
+
+/** Puts sessions in a store as a pull from the server would. */
+export function absorbSessions(store, bundles) {
+  const docsOf = (collection, records) => records.map((record) => ({ collection, id: record.id, record }));
+  return store.absorb(
+    bundles.flatMap(({ session, benchmarks }) => [
+      ...docsOf('sessions', [session]),
+      ...docsOf('benchmarks', benchmarks),
+    ]),
+  );
+}
