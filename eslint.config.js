@@ -23,6 +23,11 @@ const FIREBASE = { regex: '^@?firebase', message: 'Only lib/cloud imports Fireba
 const PARENTS = { regex: '^\\.\\./', message: 'Import other folders through @/.' };
 const FEATURES = { regex: '^@/components/(?!ui/|charts/)', message: 'ui and charts know no feature.' };
 
+const NOT_IN_HERMES =
+  'window document navigator location localStorage indexedDB crypto Buffer Intl TextDecoder structuredClone DOMException'.split(
+    ' ',
+  );
+
 const forbid = (folder, patterns) => ({
   files: [`${folder}/**`],
   rules: { 'no-restricted-imports': ['error', { patterns: [PARENTS, ...patterns] }] },
@@ -62,7 +67,20 @@ module.exports = defineConfig([
       '@typescript-eslint/no-explicit-any': 'error',
     },
   },
-  { files: LAYERS.flat().map((folder) => `${folder}/**`), rules: { 'no-console': 'error' } },
+  {
+    files: LAYERS.flat().map((folder) => `${folder}/**`),
+    rules: { 'no-console': 'error' },
+  },
+  {
+    files: LAYERS.flat().map((folder) => `${folder}/**`),
+    ignores: ['**/*.web.*'],
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        ...NOT_IN_HERMES.map((name) => ({ name, message: 'A phone does not have it.' })),
+      ],
+    },
+  },
   ...layerRules,
   forbid('components/{ui,charts}', [FIREBASE, FEATURES]),
   {

@@ -95,8 +95,11 @@ service cloud.firestore {
     function hasEditIds(d) { return d.editIds is list && d.editIds.size() <= 32; }
 
     function isKgPerHand(v) {
-      return v == {} || (v.keys().hasOnly(hands())
-        && upTo(v.get('left', 0), 3276) && upTo(v.get('right', 0), 3276) && upTo(v.get('both', 0), 3276));
+      let left = v.get('left', 0);
+      let right = v.get('right', 0);
+      let both = v.get('both', 0);
+      return v.keys().hasOnly(hands()) && left >= 0 && left <= 3276 && right >= 0 && right <= 3276
+        && both >= 0 && both <= 3276;
     }
 
     function hasPlacement(d) {
@@ -150,17 +153,20 @@ service cloud.firestore {
       allow create, update: if isMarker(id) && request.resource.data.athleteId == id && id != request.auth.uid;
     }
 
+    // A write may evaluate 1,000 expressions, and a full session takes about 900.
     match /sessions/{id} {
       function isHandSummary(s) {
         return s == null || (s.size() == 9 && s.reps is int && whole(s.validReps, 0, s.reps)
-          && optional(s.peakKg, 3276) && optional(s.meanKg, 3276) && optional(s.longestHoldS, 1800)
-          && optional(s.holdLoadKg, 3276) && (s.rfdKgPerS == null || s.rfdKgPerS >= 0)
+          && (s.peakKg == null || s.peakKg >= 0) && (s.meanKg == null || s.meanKg >= 0)
+          && (s.longestHoldS == null || s.longestHoldS >= 0) && (s.holdLoadKg == null || s.holdLoadKg >= 0)
+          && (s.rfdKgPerS == null || s.rfdKgPerS >= 0)
           && (s.powerIndex == null || s.powerIndex >= 0) && whole(s.qualityScore, 0, 100));
       }
 
       function hasReview(d) {
         return isStamped(id) && hasEditIds(d) && text(d.note, 0, 500) && (d.rpe == null || whole(d.rpe, 1, 10))
-          && whole(d.qualityScore, 0, 100) && d.corrections is map && isKgPerHand(d.confirmedMaxKg)
+          && whole(d.qualityScore, 0, 100) && d.corrections is map
+          && (d.confirmedMaxKg == {} || isKgPerHand(d.confirmedMaxKg))
           && d.summary.keys().hasOnly(hands()) && isHandSummary(d.summary.get('left', null))
           && isHandSummary(d.summary.get('right', null)) && isHandSummary(d.summary.get('both', null));
       }
@@ -168,7 +174,8 @@ service cloud.firestore {
       function isSession(d) {
         return d.size() == 32 && hasReview(d) && isForOwnAthlete() && hasSetup(d) && isMode(d.mode)
           && (d.testType == null || isTestType(d.testType)) && (d.planItemId == null || isId(d.planItemId))
-          && (d.assessmentId == null || isId(d.assessmentId)) && isKgPerHand(d.maxKg) && isKgPerHand(d.targetKg)
+          && (d.assessmentId == null || isId(d.assessmentId)) && isKgPerHand(d.maxKg)
+          && (d.targetKg is map && d.targetKg == d.thresholdKg || isKgPerHand(d.targetKg))
           && isInstant(d.startedAt) && whole(d.durationS, 0, 1800) && isBodyWeight(d.bodyWeightKg)
           && text(d.gaugeKind, 1, 40) && d.recordedByUserId == request.auth.uid && d.demo is bool;
       }

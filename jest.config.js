@@ -1,3 +1,6 @@
+// A zone with daylight saving, and whose midnight is not UTC's.
+process.env.TZ = 'Europe/Berlin';
+
 const ES_MODULES = [
   '(jest-)?react-native',
   '@react-native',
@@ -17,6 +20,28 @@ const shared = {
   transformIgnorePatterns: [`/node_modules/(?!${ES_MODULES.join('|')})`],
 };
 
+const phone = (platform) => ({
+  ...shared,
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/tests/phone/**/*.test.ts'],
+  resolver: 'react-native-worklets/jest/resolver.js',
+
+  transform: { '\\.mjs$': 'babel-jest', '\\.css$': '<rootDir>/tests/phone/cssTransformer.js' },
+  setupFiles: ['react-native-gesture-handler/jestSetup.js'],
+  setupFilesAfterEnv: ['<rootDir>/tests/phone/nativeModules.ts'],
+});
+
 module.exports = {
-  projects: [{ ...shared, displayName: 'unit', testMatch: ['<rootDir>/tests/unit/**/*.test.ts'] }],
+  testTimeout: 240_000,
+  projects: [
+    {
+      ...shared,
+      displayName: 'unit',
+      transform: { '\\.(m?js|ts)$': 'babel-jest' },
+      testMatch: ['<rootDir>/tests/unit/**/*.test.ts'],
+    },
+    phone('ios'),
+    phone('android'),
+  ],
 };

@@ -13,9 +13,15 @@ export function works(command: string, ...args: string[]): boolean {
 }
 
 /** Runs an installed package's command, and rejects if it fails. */
-export async function runTool(args: string[], env: object = {}): Promise<void> {
+export async function runTool(
+  args: string[],
+  { env, quiet }: { env?: object; quiet?: boolean } = {},
+): Promise<void> {
   const [code] = await once(
-    spawn('npx', ['--no', '--', ...args], { stdio: 'inherit', env: { ...QUIET_ENV, ...env } }),
+    spawn('npx', ['--no', '--', ...args], {
+      stdio: ['inherit', quiet ? 'ignore' : 'inherit', 'inherit'],
+      env: { ...QUIET_ENV, ...env },
+    }),
     'exit',
   );
   if (code !== 0) throw new Error(`Failed: ${args.join(' ')}`);

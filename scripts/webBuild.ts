@@ -24,6 +24,6 @@ function fingerprint(env: object): string {
 export async function buildWeb(env: object): Promise<void> {
   const wanted = fingerprint(env);
   if (existsSync(STAMP) && readFileSync(STAMP, 'utf8') === wanted) return;
-  await runTool(['expo', 'export', '--platform', 'web', '--output-dir', WEB_FOLDER], env);
+  await runTool(['expo', 'export', '--platform', 'web', '--output-dir', WEB_FOLDER], { env, quiet: true });
   writeFileSync(STAMP, wanted);
 }

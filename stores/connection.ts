@@ -162,6 +162,7 @@ export function disconnect(): void {
 
 export function forgetGauge(): Promise<void> {
   disconnect();
+  zeroedId = null;
   return changeSettings({ device: null });
 }
 

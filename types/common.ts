@@ -45,7 +45,6 @@ export type PerHand<T> = Partial<Record<Hand, T>>;
 export const kgPerHandSchema = z.partialRecord(handSchema, forceKgSchema);
 
 export const GRIPS = ['halfCrimp', 'openHand', 'fullCrimp', 'pinch', 'other'] as const;
-export type Grip = (typeof GRIPS)[number];
 
 /** How the fingers meet the hold. Results are comparable only within one placement. */
 export const placementSchema = z.strictObject({ grip: z.enum(GRIPS), edgeMm: within(LIMITS.edgeMm) });

@@ -54,4 +54,3 @@ export type MeasuredRep = z.infer<typeof measuredRepSchema>;
 
 /** A stored rep never changes. Corrections live on its session. */
 export const repSchema = athleteRecordSchema.extend({ sessionId: idSchema, ...measuredRepSchema.shape });
-export type Rep = z.infer<typeof repSchema>;

@@ -1,3 +1,4 @@
+import { uniq } from 'es-toolkit';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +8,7 @@ import { classes } from '@/components/ui/classes';
 import { Icon } from '@/components/ui/Icon';
 import { BatteryLow, BluetoothConnected, BluetoothOff, BluetoothSearching } from '@/components/ui/icons';
 import { Text } from '@/components/ui/Text';
+import { joinFacts } from '@/lib/format/labels';
 import { percent } from '@/lib/format/numbers';
 import { useConnection } from '@/stores/connection';
 
@@ -30,7 +32,7 @@ export function ConnectionPill(): ReactNode {
   return (
     <Pressable
       role="button"
-      aria-label={t('device.pill', { status: t(`device.status.${status}`) })}
+      aria-label={t('device.pill', { status: joinFacts(...uniq([t(`device.status.${status}`), label])) })}
       onPress={() => router.push('/device')}
       className="min-h-12 justify-center active:opacity-60"
     >

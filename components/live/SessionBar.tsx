@@ -1,11 +1,11 @@
 import { router, useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable } from 'react-native';
 
 import { ForceText } from '@/components/device/ForceText';
 import { Icon } from '@/components/ui/Icon';
 import { ChevronRight } from '@/components/ui/icons';
+import { SpokenButton } from '@/components/ui/SpokenButton';
 import { Text } from '@/components/ui/Text';
 import { joinFacts } from '@/lib/format/labels';
 import { useLive } from '@/stores/live/state';
@@ -19,18 +19,18 @@ export function SessionBar(): ReactNode {
   const count = useLive(({ reps }) => reps.filter((rep) => !rep.stray).length);
   const { phase } = useGuidance('phase');
   if (!useIsFocused() || !running) return null;
+  const state = joinFacts(t(phase ? `live.phases.${phase}` : 'live.unsaved'), t('live.reps', { count }));
   return (
-    <Pressable
-      role="button"
-      aria-label={t('live.reopen')}
+    <SpokenButton
+      label={joinFacts(t('live.reopen'), state)}
       onPress={() => router.push('/live')}
-      className="min-h-11 flex-row items-center gap-3 bg-primary px-4 active:opacity-80"
+      className="min-h-11 flex-row items-center gap-3 bg-primary px-4"
     >
       <Text kind="label" className="flex-1 text-on-fill">
-        {joinFacts(t(phase ? `live.phases.${phase}` : 'live.unsaved'), t('live.reps', { count }))}
+        {state}
       </Text>
       {phase && <ForceText kind="strong" className="text-on-fill" />}
       <Icon of={ChevronRight} tone="on-fill" />
-    </Pressable>
+    </SpokenButton>
   );
 }

@@ -13,6 +13,7 @@ import { Empty, Loaded } from '@/components/ui/states';
 import { Text } from '@/components/ui/Text';
 import { saveOrTell } from '@/components/ui/Toasts';
 import { savePlan } from '@/lib/db/edits';
+import type { LocalStore } from '@/lib/db/localStore';
 import { handValuesLabel, joinFacts, placementLabel } from '@/lib/format/labels';
 import { useBenchmarks, useDemoAllowed } from '@/lib/hooks/useAthlete';
 import { type CurrentPlan, usePlan } from '@/lib/hooks/usePlan';
@@ -27,16 +28,18 @@ import { WeekCard } from './WeekCard';
 
 const openMaxPull = (): void => router.push('/test/maxPull');
 
+function startPlan(store: LocalStore, basis: Benchmark[]): Promise<boolean> {
+  const { plan, items } = createPlan(store.newId(), basis, Date.now());
+  return saveOrTell(() => savePlan(store, plan, items));
+}
+
 function PlanView({ current, standing }: { current: CurrentPlan | null; standing: Benchmark[] }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const { store } = useSignedIn();
   const basis = planBasis(usableOn(standing, useDemoAllowed()), useToday());
 
-  function create(): Promise<boolean> {
-    const { plan, items } = createPlan(store.newId(), basis, Date.now());
-    return saveOrTell(() => savePlan(store, plan, items));
-  }
+  const create = (): Promise<boolean> => startPlan(store, basis);
 
   if (!current) {
     return basis[0] ? (

@@ -19,7 +19,7 @@ import { markPlanItem } from '@/lib/db/edits';
 import { clockLabel, dateLabel, joinFacts, placementLabel } from '@/lib/format/labels';
 import { percent } from '@/lib/format/numbers';
 import { type CurrentPlan, usePlan } from '@/lib/hooks/usePlan';
-import { useFormat, useSignedIn } from '@/lib/hooks/useSignedIn';
+import { useSignedIn } from '@/lib/hooks/useSignedIn';
 import { EXERCISES } from '@/lib/training/exercises';
 import { handEntries } from '@/lib/training/perHand';
 import type { PlannedSession, PlanWeek } from '@/lib/training/plan';
@@ -29,7 +29,7 @@ import { holdsLabel } from './prescription';
 
 function Planned({ session, week }: { session: PlannedSession; week: PlanWeek }): ReactNode {
   const { t } = useTranslation();
-  const format = useFormat();
+
   const { uid, store } = useSignedIn();
   const [warmUp, setWarmUp] = useState(true);
   const { id, setup, day, done, completed } = session;

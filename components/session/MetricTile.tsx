@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { Pressable } from 'react-native';
+import { View } from 'react-native';
 
 import { classes } from '@/components/ui/classes';
+import { SpokenButton } from '@/components/ui/SpokenButton';
 import { DENSE, Text } from '@/components/ui/Text';
 import { toast } from '@/components/ui/Toasts';
 import { joinFacts } from '@/lib/format/labels';
@@ -25,26 +26,24 @@ export function MetricTile({ metric, value, leading, footnote }: MetricTileProps
   const format = useFormat();
   const quantity = QUANTITY[metric];
   return (
-    <Pressable
-      role="button"
-      aria-label={joinFacts(`${t(`metrics.${metric}.name`)} ${format.value(value, quantity)}`, footnote)}
-      onPress={() => explain(metric)}
-      className={classes(
-        'flex-1 items-center rounded-md py-1.5 active:opacity-70',
-        leading ? 'bg-accent-soft' : 'bg-muted',
-      )}
-    >
-      <Text kind="caption" maxFontSizeMultiplier={DENSE} className="text-center">
-        {format.withUnit(t(`metrics.${metric}.short`), quantity)}
-      </Text>
-      <Text kind="heading" maxFontSizeMultiplier={DENSE} className={leading ? 'text-accent' : undefined}>
-        {format.number(value, quantity)}
-      </Text>
-      {footnote ? (
-        <Text kind="caption" maxFontSizeMultiplier={DENSE}>
-          {footnote}
+    <View className="flex-1">
+      <SpokenButton
+        label={joinFacts(`${t(`metrics.${metric}.name`)} ${format.value(value, quantity)}`, footnote)}
+        onPress={() => explain(metric)}
+        className={classes('items-center rounded-md py-1.5', leading ? 'bg-accent-soft' : 'bg-muted')}
+      >
+        <Text kind="caption" maxFontSizeMultiplier={DENSE} className="text-center">
+          {format.withUnit(t(`metrics.${metric}.short`), quantity)}
         </Text>
-      ) : null}
-    </Pressable>
+        <Text kind="heading" maxFontSizeMultiplier={DENSE} className={leading ? 'text-accent' : undefined}>
+          {format.number(value, quantity)}
+        </Text>
+        {footnote ? (
+          <Text kind="caption" maxFontSizeMultiplier={DENSE}>
+            {footnote}
+          </Text>
+        ) : null}
+      </SpokenButton>
+    </View>
   );
 }

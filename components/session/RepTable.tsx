@@ -1,11 +1,12 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Check, EyeOff, X } from '@/components/ui/icons';
+import { SpokenButton } from '@/components/ui/SpokenButton';
 import { DENSE, Text } from '@/components/ui/Text';
 import { counterpartOf } from '@/lib/db/history';
 import { joinFacts } from '@/lib/format/labels';
@@ -83,17 +84,16 @@ export function RepTable({ session, reps, children }: RepTableProps): ReactNode 
     );
     return (
       <View key={rep.index} className="border-t border-border">
-        <Pressable
-          role="button"
-          aria-expanded={open}
-          aria-label={joinFacts(
+        <SpokenButton
+          expanded={open}
+          label={joinFacts(
             t('summary.rep', { number: rep.index + 1 }),
             hand,
             ...figures,
             remark ?? t('metrics.valid'),
           )}
           onPress={() => setOpenIndex(open ? null : rep.index)}
-          className="min-h-12 justify-center gap-0.5 py-2 active:bg-muted"
+          className="min-h-12 justify-center gap-0.5 py-2"
         >
           <Cells kind="label" lead={lead} cells={cellsOf(rep)} />
           {before && (
@@ -112,7 +112,7 @@ export function RepTable({ session, reps, children }: RepTableProps): ReactNode 
               {remark}
             </Text>
           )}
-        </Pressable>
+        </SpokenButton>
         {open && children(rep)}
       </View>
     );

@@ -2,7 +2,7 @@ import * as Sheet from '@rn-primitives/dialog';
 import { type Href, router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Preferences } from '@/components/profile/Preferences';
@@ -10,6 +10,7 @@ import { Avatar } from '@/components/ui/Avatar';
 import { IconButton } from '@/components/ui/Button';
 import { Bluetooth, Pencil, X } from '@/components/ui/icons';
 import { LinkRow } from '@/components/ui/LinkRow';
+import { SpokenButton } from '@/components/ui/SpokenButton';
 import { useProfile } from '@/lib/hooks/useAthlete';
 import { useSignedIn } from '@/lib/hooks/useSignedIn';
 
@@ -29,14 +30,9 @@ export function AccountDrawer(): ReactNode {
 
   return (
     <Sheet.Root open={open} onOpenChange={setOpen}>
-      <Pressable
-        role="button"
-        aria-label={t('profile.settings')}
-        onPress={() => setOpen(true)}
-        className="rounded-full p-1.5 active:bg-muted"
-      >
+      <SpokenButton label={t('profile.settings')} onPress={() => setOpen(true)} className="p-1.5">
         <Avatar name={name} />
-      </Pressable>
+      </SpokenButton>
       <Sheet.Portal>
         <Sheet.Overlay accessible={false} className="absolute inset-0 items-start bg-scrim/70">
           <Sheet.Content

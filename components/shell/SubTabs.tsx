@@ -1,4 +1,5 @@
 import { compact } from 'es-toolkit';
+import { useReducedMotion } from 'react-native-reanimated';
 import { TopTabs } from 'expo-router/js-top-tabs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,6 +17,7 @@ function SubTabs({ titles }: { titles: Record<string, string | false> }): ReactN
       tabBar={alone ? () => null : undefined}
       screenOptions={{
         lazy: true,
+        animationEnabled: !useReducedMotion(),
         tabBarActiveTintColor: color('accent'),
         tabBarInactiveTintColor: color('quiet'),
         tabBarLabelStyle: { fontFamily: FONTS.heavy, fontWeight: 'normal', fontSize: 14 },

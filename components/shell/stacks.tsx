@@ -1,4 +1,4 @@
-import { Stack } from 'expo-router';
+import { Redirect, Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { ONBOARDING, useStage } from '@/lib/hooks/useStage';
@@ -18,4 +18,9 @@ export function OnboardingStack(): ReactNode {
       ))}
     </PlainStack>
   );
+}
+
+export function NotFound(): ReactNode {
+  const stage = useStage();
+  return <Redirect href={stage === 'ready' ? '/' : `/${stage}`} />;
 }

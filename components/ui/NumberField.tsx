@@ -34,7 +34,7 @@ interface NumberFieldProps extends NumberSpec {
   inputRef?: Ref<TextInput>;
 }
 
-export function NumberField(props: NumberFieldProps): ReactNode {
+function NumberField(props: NumberFieldProps): ReactNode {
   const {
     label,
     limit,

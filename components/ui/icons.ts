@@ -2,7 +2,6 @@
 export { default as Activity } from 'lucide-react-native/icons/activity';
 export { default as ArrowLeftRight } from 'lucide-react-native/icons/arrow-left-right';
 export { default as BatteryLow } from 'lucide-react-native/icons/battery-low';
-export { default as BatteryMedium } from 'lucide-react-native/icons/battery-medium';
 export { default as Bluetooth } from 'lucide-react-native/icons/bluetooth';
 export { default as BluetoothConnected } from 'lucide-react-native/icons/bluetooth-connected';
 export { default as BluetoothOff } from 'lucide-react-native/icons/bluetooth-off';
@@ -43,7 +42,6 @@ export { default as Printer } from 'lucide-react-native/icons/printer';
 export { default as Scale } from 'lucide-react-native/icons/scale';
 export { default as Search } from 'lucide-react-native/icons/search';
 export { default as ShieldCheck } from 'lucide-react-native/icons/shield-check';
-export { default as SkipForward } from 'lucide-react-native/icons/skip-forward';
 export { default as Smartphone } from 'lucide-react-native/icons/smartphone';
 export { default as Timer } from 'lucide-react-native/icons/timer';
 export { default as Trash } from 'lucide-react-native/icons/trash';

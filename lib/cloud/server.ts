@@ -10,7 +10,7 @@ export interface ChangeMark {
   id?: string;
 }
 
-export type ChangedDoc = ServerDoc & ChangeMark;
+type ChangedDoc = ServerDoc & ChangeMark;
 
 /** What sync needs from the server, for one account. Any call may hang, so callers set their own limit. */
 export interface Server {

@@ -2,11 +2,11 @@ import { viewOf } from './bytes';
 import { HEADER_BYTES, PACKET, RECORD_BYTES } from './progressor';
 
 /** A Progressor's own timing: 15 records a packet, 11.61 ms apart, and one step missed between packets. */
-export const RECORDS_PER_PACKET = 15;
+const RECORDS_PER_PACKET = 15;
 export const STEP_US = 11_610;
 export const PACKET_US = (RECORDS_PER_PACKET + 1) * STEP_US;
 
-export interface WeightRecord {
+interface WeightRecord {
   kg: number;
   us: number;
 }

@@ -34,7 +34,8 @@ const SIGNALS: Record<Signal, [sound: number, haptic: () => Promise<void>]> = {
   done: [done, () => notificationAsync(NotificationFeedbackType.Success)],
 };
 
-const players = once(() => {
+/** Loaded once there is a gauge, so that the first cue is not late. */
+export const loadSounds = once(() => {
   setAudioModeAsync({ interruptionMode: 'mixWithOthers', playsInSilentMode: true }).catch(noop);
   return mapValues(SIGNALS, ([sound]) => createAudioPlayer(sound, { keepAudioSessionActive: true }));
 });
@@ -43,7 +44,7 @@ const players = once(() => {
 export function giveSignal(signal: Signal, withSound: boolean): void {
   SIGNALS[signal][1]().catch(noop);
   if (!withSound) return;
-  const player = players()[signal];
+  const player = loadSounds()[signal];
   player
     .seekTo(0)
     .then(() => player.play())

@@ -7,7 +7,7 @@ import { type Collection, COLLECTIONS } from '@/types/sync';
  * A write is stamped a moment before it can be read, so one may turn up behind the cursor. Pulls reach back
  * this far until one has run this long after the cursor moved.
  */
-export const OVERLAP_MS = 5000;
+const OVERLAP_MS = 5000;
 
 async function pullCollection(store: LocalStore, server: Server, collection: Collection): Promise<void> {
   const startedAt = Date.now();

@@ -14,7 +14,7 @@ import { countedReps, type ReviewedRep, validReps } from './scoring';
 
 const SURPRISING_CHANGE_PCT = 25;
 
-export const TEST_UNIT: Record<TestType, Benchmark['unit']> = {
+const TEST_UNIT: Record<TestType, Benchmark['unit']> = {
   maxPull: 'kg',
   hold80: 's',
   rfd: 'kg/s',
@@ -34,7 +34,7 @@ function finishedRun(session: Session, reps: ReviewedRep[], hand: Hand): boolean
 }
 
 /** Each hand's result in a test. Any other session has none. */
-export function testResults(session: Session, reps: ReviewedRep[]): PerHand<number> {
+function testResults(session: Session, reps: ReviewedRep[]): PerHand<number> {
   const { testType } = session;
   if (!testType) return {};
   return perHand((hand) => {

@@ -1,9 +1,10 @@
 import { cueDemoClimber } from '@/lib/bluetooth/simulated';
 import type { PullCue } from '@/lib/bluetooth/simulatedClimber';
 import { thresholdFor } from '@/lib/measure/protocol';
-import { giveSignal, type Signal } from '@/lib/platform/signals';
+import { giveSignal, loadSounds, type Signal } from '@/lib/platform/signals';
 import { exerciseOf } from '@/lib/training/exercises';
 import { COUNTDOWN_S } from '@/lib/training/pacer';
+import { useConnection } from '@/stores/connection';
 import { useSettings } from '@/stores/settings';
 
 import { type LiveState, useLive } from './state';
@@ -32,8 +33,9 @@ function pullCueFor({ run, guidance }: LiveState): PullCue | null {
 }
 
 /** Passes each change of guidance to the athlete's ears and hands, and to the demo's climber. */
-export function relayCues(): () => void {
-  return useLive.subscribe((now, before) => {
+export function relayCues(): void {
+  useConnection.subscribe(({ status }) => status === 'connected' && loadSounds());
+  useLive.subscribe((now, before) => {
     if (now.guidance === before.guidance) return;
     const signal = signalFor(now, before);
     if (signal) giveSignal(signal, useSettings.getState().sound);

@@ -125,8 +125,7 @@ test('rest can be extended, paused and skipped, and going back keeps the session
 
   await phone.page.goBack();
   await phone.play(pulls([41]));
-  await expect(phone.button('Return to session')).toContainText('2 reps');
-  await phone.tap('Return to session');
+  await phone.tap(/^Return to session.*2 reps/);
   await phone.tap(/^RFD/);
   await phone.sees('how fast force rose');
   await phone.tap('End');

@@ -101,30 +101,33 @@ test('only a signed-in user may look for a missing document', async () => {
   expect(await allowed(getDoc(doc(signedOut.db, 'sessions/none')))).toBe(false);
 });
 
-test('the fullest session the app can make is accepted in one commit', async () => {
-  const { owner } = await newWorld();
-  const loads = { left: 20, right: 22 };
-  const fields = {
-    id: newId(),
-    ownerUserId: owner.uid,
-    hand: 'alternate',
-    targetReps: 30,
-    thresholdKg: loads,
-    maxKg: loads,
-    targetDurationS: 2,
-    planItemId: 'a',
-    assessmentId: 'b',
-  };
-  const { session, reps } = sessionOf('hold', Array(60).fill(30), fields, { rpe: 9, confirmedMaxKg: loads });
-  const { updatedAt } = markerOf(session);
-  const path = `sessions/${session.id}`;
-  expect(
-    await owner.setAll([
-      [path, { ...session, updatedAt, editIds: [] }],
-      ...reps.map((rep) => [`${path}/reps/${rep.id}`, { ...rep, updatedAt }]),
-    ]),
-  ).toBe(true);
-});
+const LOADS = { left: 20, right: 22 };
+
+for (const [exercise, setup, review] of [
+  ['coach', { thresholdKg: LOADS, targetDurationS: 2, planItemId: 'a' }, {}],
+  ['maxPull', { assessmentId: 'a' }, { confirmedMaxKg: LOADS }],
+]) {
+  test(`the fullest ${exercise} session is accepted in one commit`, async () => {
+    const { owner } = await newWorld();
+    const fields = {
+      ...setup,
+      id: newId(),
+      ownerUserId: owner.uid,
+      hand: 'alternate',
+      targetReps: 30,
+      maxKg: { ...LOADS, both: 40 },
+    };
+    const { session, reps } = sessionOf(exercise, Array(60).fill(30), fields, { ...review, rpe: 9 });
+    const { updatedAt } = markerOf(session);
+    const path = `sessions/${session.id}`;
+    expect(
+      await owner.setAll([
+        [path, { ...session, updatedAt, editIds: [] }],
+        ...reps.map((rep) => [`${path}/reps/${rep.id}`, { ...rep, updatedAt }]),
+      ]),
+    ).toBe(true);
+  });
+}
 
 const TOO_MUCH = {
   athleteProfiles: { name: 'x'.repeat(61), bodyWeightKg: 251, units: 'st' },

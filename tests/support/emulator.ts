@@ -59,3 +59,12 @@ export async function newUser(role) {
   if (role) await call('registerAccount', { role });
   return { uid, email, call };
 }
+
+/** Writes documents, by path, in the form of Firestore's REST API. */
+export function putRawDocuments(documents) {
+  const root = `projects/${DEMO_PROJECT}/databases/(default)/documents`;
+  const writes = Object.entries(documents).map(([path, fields]) => ({
+    update: { name: `${root}/${path}`, fields },
+  }));
+  return post(emulators.firestore, `v1/${root}:commit`, { writes }, 'owner');
+}

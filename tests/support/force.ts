@@ -40,3 +40,7 @@ export const batchOf = (samples) => ({
   timeMs: Float64Array.from(samples, ([us]) => us / 1000),
   kg: Float64Array.from(samples, ([, kg]) => kg),
 });
+
+/** The samples of a stretch of time, timed from its start. */
+export const between = (samples, fromS, toS) =>
+  samples.filter(([us]) => us >= fromS * 1e6 && us < toS * 1e6).map(([us, kg]) => [us - fromS * 1e6, kg]);

@@ -35,7 +35,7 @@ export class Phone {
     await context.addInitScript(`window.__name = (f) => f; (${installFakeBluetooth})()`);
     if (clock) await context.clock.install({ time: clock });
     const phone = Object.assign(new Phone(), { context, page: await context.newPage() });
-    phone.page.on('pageerror', (error) => phone.faults.push(error.stack));
+    phone.page.on('pageerror', (error) => phone.faults.push(error.stack || error.message));
     for (const event of ['requestfinished', 'requestfailed']) {
       phone.page.on(event, (request) => {
         const left =
@@ -159,7 +159,10 @@ export class Phone {
     await fill(await openStore(disk, this.uid));
     await this.page.goto('/metadata.json');
     for (const area of ['texts', 'files']) {
-      const entries = [...disk[area].map].map(([key, value]) => [key, area === 'files' ? [...value] : value]);
+      const entries = [...disk[area].map].map(([key, value]) => [
+        key,
+        area === 'files' ? Buffer.from(value).toString('base64') : value,
+      ]);
       await this.page.evaluate(inArea, [area, JSON.stringify(entries)]);
     }
     await this.page.goto('/');
@@ -199,7 +202,7 @@ async function inArea([area, json]) {
   await new Promise((resolve) => (opening.onsuccess = resolve));
   const store = opening.result.transaction(area, 'readwrite').objectStore(area);
   for (const [key, value] of JSON.parse(json))
-    store.put(area === 'files' ? Uint8Array.from(value) : value, key);
+    store.put(area === 'files' ? Uint8Array.from(atob(value), (char) => char.charCodeAt(0)) : value, key);
   const keys = store.getAllKeys();
   await new Promise((resolve) => (store.transaction.oncomplete = resolve));
   return keys.result;

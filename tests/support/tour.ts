@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 
 import { saveSession } from '@/lib/db/edits';
 
+import { between } from './force';
 import { lifelike } from './lifelike';
 import { daysAgo, PASSWORD } from './phone';
 import { recorded, startOf } from './sessions';
@@ -10,7 +11,7 @@ import { recorded, startOf } from './sessions';
 /** Ten weeks of slowly rising results. */
 async function fillHistory(store) {
   for (const week of range(6)) {
-    const effort = 0.9 + 0.02 * week + (week % 2) * 0.012;
+    const effort = 0.88 + 0.02 * week + (week % 2) * 0.012;
     const save = (exercise, days, fields, samples) =>
       saveSession(
         store,
@@ -89,14 +90,12 @@ async function maxPull(phone, look) {
   await phone.start();
   await look('warm-up');
   await phone.tap('Skip warm-up');
-  const samples = lifelike(70, { effort: 1.12, everyS: 12 });
-  const between = (fromS, toS) =>
-    samples.filter(([us]) => us >= fromS * 1e6 && us < toS * 1e6).map(([us, kg]) => [us - fromS * 1e6, kg]);
-  await phone.playSamples(between(0, 21));
+  const samples = lifelike(70, { effort: 1.1, everyS: 12 });
+  await phone.playSamples(between(samples, 0, 21));
   await look('live-rest');
-  await phone.playSamples(between(21, 28.5));
+  await phone.playSamples(between(samples, 21, 28.5));
   await look('live');
-  await phone.playSamples(between(28.5, 70));
+  await phone.playSamples(between(samples, 28.5, 70));
   await phone.sees('Personal best');
   await look('summary');
   await phone.tap(/^Rep 2/);
@@ -121,7 +120,7 @@ async function hold(phone, look) {
   await phone.playSamples(lifelike(6, { loadKg: 33, pullS: 3 }));
   await phone.tap('Minimise');
   await look('minimised');
-  await phone.tap('Return to session');
+  await phone.tap(/^Return to session/);
   await phone.switchGaugeOff();
   await look('live-lost');
   await phone.setGauge({ on: true });

@@ -1,0 +1,298 @@
+import { noop } from 'es-toolkit';
+import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
+import { File } from 'expo-file-system';
+import { activateKeepAwakeAsync } from 'expo-keep-awake';
+import { act, screen } from 'expo-router/testing-library';
+import { shareAsync } from 'expo-sharing';
+import * as fc from 'fast-check';
+import { setLogLevel } from 'firebase/app';
+import { readdirSync } from 'node:fs';
+import { AppState, Linking, Platform } from 'react-native';
+
+import { createProfile, savePlan, saveSession } from '@/lib/db/edits';
+import { Formatter } from '@/lib/format/numbers';
+import { viewOf } from '@/lib/gauges/bytes';
+import { createPlan } from '@/lib/training/plan';
+import { signOut, useAccount } from '@/stores/account';
+import { connect, forgetGauge } from '@/stores/connection';
+import { discardRun, endRun, holdRun, shelveRun, startRun } from '@/stores/live/recording';
+import { findUnsavedRun, recoverRun } from '@/stores/live/review';
+import { useLive } from '@/stores/live/state';
+import { changeSettings } from '@/stores/settings';
+import { pull, pulls, rest } from '@/tests/support/force';
+import { PROFILE_FACTS, sessionOf, startOf } from '@/tests/support/sessions';
+
+import { air, dropLink, notify, resetAir } from './fakeBlePlx';
+import { connectTo, layOutCharts, openApp, perform, sees, signUp, tap, wait } from './handset';
+
+const appStateListeners = new Set();
+const goTo = (state) => act(async () => appStateListeners.forEach((listener) => listener(state)));
+
+beforeAll(async () => {
+  setLogLevel('silent');
+  AppState.addEventListener = (_, listener) =>
+    appStateListeners.add(listener) && { remove: () => appStateListeners.delete(listener) };
+  resetAir();
+  await signUp();
+});
+
+beforeEach(async () => {
+  discardRun();
+  await forgetGauge();
+  await wait(7);
+  resetAir();
+});
+
+async function startMax() {
+  await tap('Back');
+  await tap('Pull as hard as you can');
+  await tap('Left', 'radio');
+  await tap('Start');
+}
+
+test('connect, tare, three pulls, save and export @check-03 @check-04 @check-06', async () => {
+  air.kgAt = () => 3.7;
+  await connectTo('Strong signal (-58 dBm)');
+  sees(/Battery 70% · Firmware 1.2.8/);
+  expect(screen.queryByText('Headphones')).toBeNull();
+  await tap('Tare');
+  await wait(1.5);
+  sees('0.0 kg');
+
+  await startMax();
+  layOutCharts();
+  await perform(pulls([50, 40, 41], 2, 0.5), 3.7);
+  const rows = screen.getAllByLabelText(/^Rep \d/).map(({ props }) => props.accessibilityLabel);
+  expect(rows).toEqual(
+    [/50\.0\skg .* RFD 100\skg\/s .* Valid/, /40\.0\skg .* Valid/, /41\.0\skg .* Valid/].map(
+      expect.stringMatching,
+    ),
+  );
+  expect(activateKeepAwakeAsync).toHaveBeenCalled();
+  expect(setAudioModeAsync).toHaveBeenCalledWith(
+    expect.objectContaining({ interruptionMode: 'mixWithOthers' }),
+  );
+  await tap(/^Rep 1/);
+  layOutCharts();
+  await tap('Save');
+  sees('Pending');
+
+  await tap('Profile', 'tab');
+  await tap('Export sessions as CSV');
+  expect(await new File(shareAsync.mock.lastCall[0]).text()).toMatch(/Peak \(kg\).*,50,.*,40,.*,41,/s);
+});
+
+test('a refused permission is explained with a way to settings, and Start is disabled @check-02', async () => {
+  air.allows = false;
+  await openApp('/device');
+  sees('Bluetooth is not allowed');
+  await tap('Open settings');
+  expect(Linking.openSettings).toHaveBeenCalled();
+  await tap('Back');
+  await tap(/^Speed/);
+  expect(screen.getByRole('button', { name: 'Start' })).toBeDisabled();
+});
+
+test.each([
+  [{ state: 'PoweredOff' }, 'Bluetooth is off'],
+  [{ state: 'Unsupported' }, 'No Bluetooth Low Energy'],
+  [{ devices: [] }, 'No gauge found'],
+  [{ apiLevel: 30 }, 'Progressor_1234'],
+  [{ apiLevel: 30, locationOn: false }, Platform.OS === 'android' ? 'Location is off' : 'Progressor_1234'],
+])('a 10 s search with %j shows "%s"', async (conditions, message) => {
+  Object.assign(air, conditions);
+  await openApp('/device');
+  await wait(10);
+  sees(message);
+  sees('Search for gauges');
+});
+
+test('a silent gauge and a low battery each have their message', async () => {
+  air.silent = true;
+  await connectTo(/Progressor_1234/);
+  sees('The gauge sends no readings');
+  air.silent = false;
+  await tap('Reconnect');
+  await wait(2);
+  act(() => notify(viewOf(Uint8Array.of(4, 0))));
+  sees('Gauge battery is low');
+});
+
+test('a lost gauge is sought for 15 s, audibly, and never swapped for its twin @check-07', async () => {
+  await connectTo(/Progressor_1234/);
+  await startMax();
+  await perform(pulls([33]));
+  air.devices[0].id = 'twin';
+  const { play } = createAudioPlayer();
+  play.mockClear();
+  act(dropLink);
+  await wait(14);
+  expect(play).toHaveBeenCalledTimes(1);
+  sees('Looking for the gauge: 1 s left.');
+  await wait(1);
+  await tap('Save partial session');
+  sees(/Left 33\.0 kg/);
+});
+
+test('a crane scale measures from its advertisements, with no RFD', async () => {
+  const advert = (kg) => {
+    const view = viewOf(Uint8Array.of(0, 1, 2, 3, ...Array(12).fill(0), 1));
+    view.setUint16(12, Math.round(kg * 100));
+    return view;
+  };
+  air.devices = [
+    { id: 'CC', name: 'IF_B7', advert },
+    { id: 'DD', advert: () => advert(99) },
+  ];
+  await connectTo(/IF_B7/);
+  sees(/too few to measure RFD/);
+  await startMax();
+  await perform(pulls([30]));
+  expect(useLive.getState().reps).toMatchObject([{ peakKg: 30, valid: true, rfdKgPerS: null }]);
+  await goTo('background');
+  await goTo('active');
+  sees('Paused');
+});
+
+test('a crash on screen stops no recording and keeps its draft', async () => {
+  await connectTo(/Progressor_1234/);
+  await startMax();
+  const spies = [
+    jest.spyOn(console, 'error').mockImplementation(noop),
+    jest.spyOn(Formatter.prototype, 'unit').mockImplementation(() => null.unit),
+  ];
+  await perform(pulls([40]));
+  sees('Something went wrong');
+  for (const spy of spies) spy.mockRestore();
+  expect(await useAccount.getState().account.store.drafts.list()).toHaveLength(1);
+  await perform(pulls([41]));
+  await tap('Try again');
+  expect(screen.queryByText('Something went wrong')).toBeNull();
+  expect(useLive.getState().reps).toHaveLength(2);
+});
+
+test('no order of pause, disconnect, resume and end loses a finished rep', async () => {
+  const { store } = useAccount.getState().account;
+  const step = fc.constantFrom('pull', 'pull', 'pause', 'resume', 'disconnect', 'background', 'wait');
+  let checked = 0;
+  const property = fc.asyncProperty(
+    fc.array(step, { minLength: 3 }),
+    fc.boolean(),
+    async (steps, crashes) => {
+      void connect({ id: 'AA', name: 'Gauge', kind: 'progressor', demo: false });
+      await wait(2);
+      startRun(store, { start: startOf('max', { targetReps: 30 }), athleteName: null }, false);
+      const finished = [];
+      for (const [i, name] of steps.entries()) {
+        const recording = useLive.getState().guidance.phase !== 'paused';
+        if (name === 'pull' && recording) finished.push(20 + i);
+        // A pull ends so soon after its release that the rep may not have closed yet.
+        await {
+          pull: () => perform([...rest(1.2), ...pull(20 + i, 1)]),
+          pause: () => holdRun(true),
+          resume: () => holdRun(false),
+          disconnect: dropLink,
+          background: () => goTo('background'),
+          wait: () => wait(3),
+        }[name]();
+      }
+      (crashes ? shelveRun : endRun)();
+      await wait(0.1);
+      const run = useLive.getState().run ?? (await findUnsavedRun(store));
+      expect(run?.pacer.recorder.reps.filter(({ valid }) => valid).map(({ peakKg }) => peakKg) ?? []).toEqual(
+        expect.arrayContaining(finished),
+      );
+      checked += finished.length;
+      if (run) recoverRun(run);
+      discardRun();
+    },
+  );
+  await fc.assert(property, { seed: 1, numRuns: 40 });
+  expect(checked).toBeGreaterThan(20);
+});
+
+test.each([
+  ['dark', 'hsla(0, 0%, 98%, 1)'],
+  ['light', 'hsla(240, 10%, 3.9%, 1)'],
+])('class names become native styles in the %s theme', async (theme, color) => {
+  await changeSettings({ theme });
+  await openApp('/about');
+  expect(screen.getByText('What is kept')).toHaveStyle({
+    color,
+    fontFamily: 'Inter_600SemiBold',
+    fontSize: 18,
+  });
+});
+
+test('History is filtered with the phone’s own date picker', async () => {
+  await saveSession(useAccount.getState().account.store, sessionOf('max', [40]));
+  await openApp('/history');
+  await tap('Filter');
+  await tap('To: Any day');
+  await act(async () =>
+    screen.UNSAFE_getByType('DateTimePicker').props.onValueChange({}, new Date(2020, 0, 2)),
+  );
+  await wait(0.1);
+  sees('To: 2 Jan 2020');
+  sees('No session matches');
+});
+
+test('every route renders', async () => {
+  const { store } = useAccount.getState().account;
+  const at = Date.now();
+  const [a, b] = ['a', 'b'].map((id) => sessionOf('maxPull', [40], { id, assessmentId: 'x', startedAt: at }));
+  const { plan, items } = createPlan('p', a.benchmarks, at);
+  await Promise.all([
+    saveSession(store, a),
+    saveSession(store, b),
+    savePlan(store, plan, items),
+    createProfile(store, 'me_1', { ...PROFILE_FACTS, name: 'Walk-in' }),
+  ]);
+
+  // By route: what it must show, the address to open, and how the account stands.
+  const routes = {
+    index: ['Today’s plan', '/'],
+    profile: ['Generate invite code'],
+    'tests/index': ['Full assessment', '/tests'],
+    'tests/benchmarks': ['Half crimp, 20 mm'],
+    'coach/index': ['Week 4', '/coach'],
+    'coach/athletes': ['Walk-in'],
+    'history/index': ['Compare', '/history'],
+    'history/progress': ['Average quality'],
+    'setup/[mode]': ['Target duration (s)', '/setup/hold'],
+    'test/[type]': ['Guided warm-up first', '/test/rfd'],
+    'planned/[id]': ['Mark as done', `/planned/${items[0].id}`],
+    'assessment/[id]': ['Share result', `/assessment/x?at=${at}`],
+    'session/[id]': ['Force curve', '/session/a'],
+    live: ['Today’s plan'],
+    device: ['Supported gauges'],
+    compare: ['Whole session', '/compare?a=a&b=b'],
+    trend: ['All results', '/trend?testType=maxPull&grip=halfCrimp&edgeMm=20'],
+    athlete: ['No benchmarks yet', '/athlete?athlete=me_1'],
+    record: ['Walk-in', '/record?athlete=me_1'],
+    'edit-profile': ['Birth year'],
+    'new-athlete': ['Add athlete'],
+    'invite-code': ['Link athlete'],
+    'delete-account': ['Delete my account'],
+    about: ['What is kept'],
+    uploads: ['Upload now'],
+    'profile-setup': ['About you', '/', () => useAccount.setState({ units: null })],
+    role: ['How will you use it?', '/', () => useAccount.setState({ role: null })],
+    restoring: ['Fetching your history', '/', () => useAccount.setState({ restored: false })],
+    'sign-in': ['Create your account', '/', signOut],
+    safety: ['Before you pull', '/device', () => changeSettings({ safetyAcceptedAt: null })],
+  };
+  const files = readdirSync('app', { recursive: true }).filter((name) => /\/[^_/]+\.tsx$/.test(name));
+  expect(Object.keys(routes).sort()).toEqual(
+    files.map((name) => name.replace(/^\(\w+\)\/|\.tsx$/g, '')).sort(),
+  );
+
+  useAccount.getState().account.syncer.stop();
+  for (const [route, [text, url = `/${route}`, prepare]] of Object.entries(routes)) {
+    await prepare?.();
+    await openApp(url);
+    layOutCharts();
+    sees(text);
+    screen.unmount();
+  }
+});

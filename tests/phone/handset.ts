@@ -1,0 +1,71 @@
+import { noop } from 'es-toolkit';
+import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+
+import { sampled } from '@/tests/support/force';
+
+import { air } from './fakeBlePlx';
+
+export const wait = (seconds) => act(() => jest.advanceTimersByTimeAsync(seconds * 1000));
+
+async function settle() {
+  for (let round = 0; round < 3; round++) await wait(0.02);
+}
+
+export async function openApp(initialUrl = '/') {
+  renderRouter('./app', { initialUrl });
+  await settle();
+}
+
+export async function tap(name, role = 'button') {
+  fireEvent.press(screen.getAllByRole(role, { name }).at(-1));
+  await settle();
+}
+
+const type = (label, text) => act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
+
+export const sees = (text) =>
+  expect(
+    screen.queryAllByText(text).length
+      ? text
+      : screen
+          .queryAllByText(/./)
+          .map(({ children }) => children.filter((child) => typeof child === 'string').join('')),
+  ).toBe(text);
+
+/** Charts draw once they have a size. */
+export function layOutCharts() {
+  for (const chart of screen.queryAllByRole('img'))
+    fireEvent(chart, 'layout', {
+      persist: noop,
+      nativeEvent: { layout: { x: 0, y: 0, width: 350, height: 200 } },
+    });
+}
+
+/** Pulls on the gauge, on top of what hangs from it, for as long as the moves take. */
+export async function perform(moves, offsetKg = 0) {
+  const samples = sampled(moves, 1000);
+  const from = Date.now() + 200;
+  air.kgAt = (ms) => offsetKg + samples[Math.min(samples.length - 1, Math.max(0, Math.round(ms - from)))][1];
+  await wait(samples.length / 1000 + 0.4);
+  await settle();
+}
+
+export async function signUp() {
+  await openApp('/history');
+  await tap('I understand and accept');
+  await type('E-mail', 'me@example.com');
+  await type('Password', 'chalky-hands');
+  await tap('Create account');
+  await tap(/^Coach/);
+  await type('Name', 'Test Athlete');
+  await tap('Continue');
+  sees('Run your first test');
+  screen.unmount();
+}
+
+export async function connectTo(name) {
+  await openApp('/device');
+  await wait(0.5);
+  await tap(name);
+  await wait(6);
+}

@@ -1,0 +1,47 @@
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock('react-native-ble-plx', () => ({
+  ...jest.requireActual('react-native-ble-plx'),
+  BleManager: jest.requireActual('./fakeBlePlx').FakeBleManager,
+}));
+jest.mock('react-native-reanimated/mock', () => ({
+  ...jest.requireActual('react-native-reanimated/mock'),
+  useReducedMotion: () => true,
+}));
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
+jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('expo-keep-awake', () => ({
+  activateKeepAwakeAsync: jest.fn(async () => {}),
+  deactivateKeepAwake: jest.fn(async () => {}),
+}));
+jest.mock('expo-audio', () => {
+  const player = { seekTo: async () => {}, play: jest.fn() };
+  return { createAudioPlayer: () => player, setAudioModeAsync: jest.fn(async () => {}) };
+});
+
+// The phone signs up through the real Auth SDK, and has no signal for anything else.
+Object.assign(process.env, {
+  EXPO_PUBLIC_FIREBASE_PROJECT_ID: 'demo-phone',
+  EXPO_PUBLIC_FIREBASE_API_KEY: 'demo',
+  EXPO_PUBLIC_FIREBASE_EMULATOR_HOST: '127.0.0.1',
+});
+jest.mock('firebase/firestore', () => ({
+  ...jest.requireActual('firebase/firestore'),
+  onSnapshot: () => () => {},
+}));
+global.fetch = async (url) => {
+  if (!url.includes('identitytoolkit')) throw new TypeError('Network request failed');
+  const user = {
+    localId: 'me',
+    email: 'me@example.com',
+    idToken: 'e30.e30.',
+    refreshToken: 'refresh',
+    expiresIn: '36000000',
+  };
+  return { ok: true, json: async () => ({ ...user, users: [user] }) };
+};

@@ -1,0 +1,84 @@
+import { pick } from 'es-toolkit';
+
+import { DRIVERS } from '@/lib/gauges';
+import { viewOf } from '@/lib/gauges/bytes';
+import { COMMAND } from '@/lib/gauges/progressor';
+import { analyse } from '@/scripts/analysis';
+import { readSamples } from '@/scripts/samplesCsv';
+import { hasOutsideData, outsideFile } from '@/tests/support/outsideData';
+
+(hasOutsideData ? describe : describe.skip)('recordings and packets from real gauges', () => {
+  const recordings = () =>
+    Object.entries(JSON.parse(outsideFile('recordings/expected.json')).files)
+      .map(
+        ([
+          name,
+          {
+            computed: [expected],
+            maker,
+          },
+        ]) => ({ name, expected, maker, text: outsideFile(`recordings/${name}`) }),
+      )
+      .filter(({ text, expected }) => /^time,weight/m.test(text) && expected?.reps);
+  const within = (share, value) => ({ asymmetricMatch: (got) => Math.abs(got / value - 1) <= share, value });
+
+  test('every time,weight recording gives the expected reps', () => {
+    expect(recordings().length).toBeGreaterThanOrEqual(8);
+    for (const { name, text, expected } of recordings()) {
+      const reps = expected.reps.map(({ startS, endS, peakKg, meanKg, rfdKgPerS }) => ({
+        startMs: expect.closeTo(1000 * (startS - expected.firstSample[0]), 1),
+        endMs: expect.closeTo(1000 * (endS - expected.firstSample[0]), 1),
+        peakKg: expect.closeTo(peakKg),
+        meanKg: expect.closeTo(meanKg),
+        rfdKgPerS: rfdKgPerS && expected.samplesPerSecond >= 50 ? within(0.001, rfdKgPerS) : null,
+      }));
+      expect({ name, ...analyse(readSamples(text)) }).toMatchObject({ name, reps });
+    }
+  });
+
+  test('Tindeq’s own RFD and critical force come out', () => {
+    const named = (part) => readSamples(recordings().find(({ name }) => name.includes(part)).text);
+    expect(analyse(named('rfd')).reps[0].rfdKgPerS).toBeCloseTo(89.514, 3);
+    expect(analyse(named('critical-force'), true).criticalForceKg).toBeCloseTo(10.3457, 4);
+  });
+
+  test('critical force of the five all-out tests is within 1%', () => {
+    const allOut = recordings().filter(({ name }) => name.startsWith('allout'));
+    expect(allOut).toHaveLength(5);
+    expect(allOut.map(({ text }) => analyse(readSamples(text), true).criticalForceKg)).toEqual(
+      allOut.map(({ expected }) => within(0.01, expected.criticalForce.meanWithinOneSdKg)),
+    );
+  });
+
+  test.each(DRIVERS)('every vector for $kind decodes', (driver) => {
+    const vectors = JSON.parse(outsideFile('device-packets.json')).vectors.filter(
+      ({ device }) => device === driver.kind,
+    );
+    expect(vectors.length).toBeGreaterThan(5);
+    // The app tares in software, so it has no tare command.
+    for (const { id, kind, hex, context, expected } of vectors.filter(
+      (vector) => vector.expected.command !== 'tare',
+    )) {
+      if (kind === 'command') {
+        expect(driver.link[expected.command] ?? COMMAND[expected.command]).toBe(parseInt(hex[0], 16));
+        continue;
+      }
+      const decoder = driver.createDecoder();
+      decoder.expect?.(context?.pending ? parseInt(context.pending, 16) : null);
+      const messages = hex.map(
+        (packet, i) =>
+          structuredClone(decoder.decode(viewOf(Buffer.from(packet, 'hex')), 100 * i)) ?? { type: 'ignored' },
+      );
+      const all = (field) =>
+        messages.flatMap(({ batch }) => (batch ? [...batch[field].subarray(0, batch.count)] : []));
+      const stepsOf = (times) => times.slice(1).map((time, i) => time - times[i]);
+      const { samples = [], stepsUs = stepsOf(samples.map(({ us }) => us)) } = expected;
+      expect({ id, ...messages[0] }).toMatchObject({ id, ...pick(expected, ['type', 'percent', 'text']) });
+      expect(all('kg')).toEqual(samples.map(({ kg }) => expect.closeTo(kg, 4)));
+      const rising = { asymmetricMatch: (ms) => ms > 0 && ms < 1000 };
+      expect(stepsOf(all('timeMs'))).toEqual(
+        stepsUs.map((us) => (us > 0 ? expect.closeTo(us / 1000) : rising)),
+      );
+    }
+  });
+});
