@@ -15,6 +15,7 @@ const STEPS = {
     bundleFunctions();
     await runTool(['tsc', '--project', 'functions']);
     await runTool(['knip']);
+    await runTool(['knip', '--cycles']);
   },
   jest: (args) => runTool(['jest', ...args]),
   bundles: () =>

@@ -1,6 +1,6 @@
-import { type ReactNode, useEffect, useSyncExternalStore } from 'react';
+import { type ReactNode, useSyncExternalStore } from 'react';
 import { View } from 'react-native';
-import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
 import Svg from 'react-native-svg';
 
 import type { Plot } from '@/components/charts/ChartFrame';
@@ -9,6 +9,7 @@ import { forceFeed } from '@/lib/bluetooth/forceFeed';
 import { curvePath } from '@/lib/format/curvePath';
 import type { Recorder } from '@/lib/measure/recorder';
 import { gapsOf } from '@/lib/measure/storedCurve';
+import { afterPaint } from '@/lib/platform/afterPaint';
 
 export const ROLLING_MS = 10_000;
 /** A little longer than the wait between two packets, so the curve never stands still. */
@@ -16,22 +17,23 @@ const GLIDE_MS = 240;
 /** Drawn beyond the window, to cover how far the glide can trail the samples. */
 const SPARE_MS = 1000;
 
+const afterEachPacket = (redraw: () => void): (() => void) => forceFeed.subscribe(() => afterPaint(redraw));
+
 /**
  * The last seconds of force. The path is rebuilt once a packet and placed on a strip as long as the session,
  * and only the strip's transform changes from frame to frame.
  */
 export function RollingCurve({ recorder, plot }: { recorder: Recorder; plot: Plot }): ReactNode {
   const { trace, reps, openFrom } = recorder;
-  const lastMs = useSyncExternalStore(forceFeed.subscribe, () => trace.lastMs);
+  const lastMs = useSyncExternalStore(afterEachPacket, () => trace.lastMs);
   const width = plot.right - plot.left;
   const pxPerMs = width / ROLLING_MS;
 
-  const shownMs = useSharedValue(lastMs);
-  useEffect(
-    () => shownMs.set(withTiming(lastMs, { duration: GLIDE_MS, easing: Easing.linear })),
-    [shownMs, lastMs],
-  );
-  const strip = useAnimatedStyle(() => ({ transform: [{ translateX: width - shownMs.get() * pxPerMs }] }));
+  const glide = {
+    transitionProperty: 'transform',
+    transitionTimingFunction: 'linear',
+    transitionDuration: useReducedMotion() ? 0 : GLIDE_MS,
+  } as const;
 
   const fromMs = lastMs - ROLLING_MS - SPARE_MS;
   const left = Math.floor(fromMs * pxPerMs);
@@ -39,7 +41,7 @@ export function RollingCurve({ recorder, plot }: { recorder: Recorder; plot: Plo
   const gaps = gapsOf(trace, trace.indexAt(fromMs));
   return (
     <View aria-hidden className="absolute bottom-0 top-0 overflow-hidden" style={{ left: plot.left, width }}>
-      <Animated.View style={strip}>
+      <Animated.View style={{ ...glide, transform: [{ translateX: width - lastMs * pxPerMs }] }}>
         <Svg
           width={Math.ceil(width + SPARE_MS * pxPerMs) + 2}
           height={plot.bottom + 2}

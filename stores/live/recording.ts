@@ -3,6 +3,7 @@ import { shallow } from 'zustand/shallow';
 
 import { forceFeed } from '@/lib/bluetooth/forceFeed';
 import type { LocalStore } from '@/lib/db/localStore';
+import { afterPaint } from '@/lib/platform/afterPaint';
 import { isInBackground, watchForeground } from '@/lib/platform/foreground';
 import { nextPart, REST_BETWEEN_TESTS_S } from '@/lib/training/assessment';
 import { type Guidance, Pacer } from '@/lib/training/pacer';
@@ -28,6 +29,7 @@ let ties: (() => void)[] = [];
 let paused = false;
 let arrivedAt = 0;
 let nowMs = 0;
+let nextTick: ReturnType<typeof setTimeout> | undefined;
 
 function every(ms: number, action: () => void): () => void {
   const timer = setInterval(action, ms);
@@ -43,6 +45,8 @@ function refresh(): void {
   if (!run || ties.length === 0) return;
   const { recorder } = run.pacer;
   if (recorder.ended) return void finish(run);
+  clearTimeout(nextTick);
+  nextTick = setTimeout(refresh, TICK_MS);
   const runOnMs = paused ? 0 : Math.min(MAX_RUN_ON_MS, performance.now() - arrivedAt);
   nowMs = Math.max(nowMs, recorder.trace.lastMs + runOnMs);
   const guidance: Guidance = {
@@ -74,14 +78,15 @@ function record(store: LocalStore, subject: Subject, routine: Routine): void {
   ties = [
     forceFeed.subscribe((batch) => {
       if (paused) return;
+      const { reps } = pacer.recorder;
       pacer.recorder.push(batch);
       arrivedAt = performance.now();
-      if (pacer.recorder.reps.at(-1) !== getState().reps.at(-1)) void writeDraft();
-      refresh();
+      if (pacer.recorder.reps !== reps) void writeDraft();
+      afterPaint(refresh);
     }),
     useConnection.subscribe(followPause),
     watchForeground((inFront) => inFront || holdRun(true)),
-    every(TICK_MS, refresh),
+    () => clearTimeout(nextTick),
     every(DRAFT_EVERY_MS, writeDraft),
   ];
   followPause();

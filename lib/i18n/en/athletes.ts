@@ -1,7 +1,6 @@
 export const athletes = {
   title: 'Athletes',
   add: 'Add managed athlete',
-  addText: 'For a walk-in with no account. Their results are kept under yours.',
   addSubmit: 'Add athlete',
   accepted: 'They have read and accept this notice',
   acceptNeeded: 'They must accept the safety notice first.',

@@ -14,7 +14,6 @@ export const history = {
   to: 'To',
   anyDay: 'Any day',
   datesReversed: 'The first date is after the last.',
-  validReps: '{{valid}} of {{reps}} valid',
   quality: 'Quality {{score}}',
   compare: {
     title: 'Compare',

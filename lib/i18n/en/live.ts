@@ -43,7 +43,6 @@ export const live = {
     rfd: 'Keep the gauge slack through the countdown. On Pull, go as fast and hard as you can, and hold until Release.',
     criticalForce: 'Your first pull starts the beat. Give every pull all you have, and do not pace yourself.',
   },
-  repeat: 'This attempt is repeated.',
   lostTitle: 'Gauge lost',
   lostText: 'It has not come back. Every rep so far is kept.',
   savePartial: 'Save partial session',

@@ -64,7 +64,7 @@ export const tests = {
   emptyText: 'A test gives you a number to train from and to beat.',
   retest: 'Time to retest',
   retestAction: 'Test again',
-  trend: 'Trend',
+
   scale: 'Show as',
   percentOfBodyWeight: '% body weight',
   percentOfBodyWeightPerS: '% body weight/s',
