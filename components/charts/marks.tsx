@@ -87,11 +87,11 @@ interface LevelProps {
   value: number;
   label: string;
   tone?: Tone;
-  side?: 'left' | 'right';
+  labelBelow?: boolean;
 }
 
 /** A labelled line across the chart. */
-export function Level({ plot, value, label, tone = 'quiet', side = 'left' }: LevelProps): ReactNode {
+export function Level({ plot, value, label, tone = 'quiet', labelBelow }: LevelProps): ReactNode {
   const y = plot.y(value);
   return (
     <>
@@ -104,12 +104,7 @@ export function Level({ plot, value, label, tone = 'quiet', side = 'left' }: Lev
         strokeWidth={1.5}
         strokeDasharray="5 4"
       />
-      <ChartLabel
-        tone={tone}
-        x={plot[side] + (side === 'left' ? 4 : -4)}
-        y={y - 6}
-        textAnchor={side === 'left' ? 'start' : 'end'}
-      >
+      <ChartLabel tone={tone} x={plot.left + 4} y={y + (labelBelow ? 15 : -6)}>
         {label}
       </ChartLabel>
     </>

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { Button, IconButton } from '@/components/ui/Button';
 import { Confirm } from '@/components/ui/Dialog';
-import { Pause, Play, Trash } from '@/components/ui/icons';
+import { Trash } from '@/components/ui/icons';
 import { discardRun, extendRest, holdRun, skipRest } from '@/stores/live/recording';
 import { type Run, useLive } from '@/stores/live/state';
 
@@ -59,7 +59,7 @@ export function LiveControls({ run }: { run: Run }): ReactNode {
       <Button
         kind={held ? 'filled' : 'outline'}
         className="px-3"
-        icon={held ? Play : Pause}
+
         label={t(held ? 'live.resume' : 'live.pause')}
         onPress={() => holdRun(!held)}
       />

@@ -69,6 +69,7 @@ export function LiveGraph({ run, bestKg }: { run: Run; bestKg?: PerHand<number> 
               plot={plot}
               value={targetKg}
               tone="success"
+              labelBelow={targetKg <= (best ?? 0)}
               label={t(effort || routine.thresholdKg ? 'live.target' : 'live.halfOfMax', {
                 load: format.value(targetKg),
               })}
@@ -78,7 +79,7 @@ export function LiveGraph({ run, bestKg }: { run: Run; bestKg?: PerHand<number> 
             <Level
               plot={plot}
               value={best}
-              side="right"
+              labelBelow={best < (targetKg ?? 0)}
               label={t('live.best', { load: format.value(best) })}
             />
           )}

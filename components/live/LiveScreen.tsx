@@ -39,7 +39,12 @@ export function LiveScreen({ run }: { run: Run }): ReactNode {
   const warmUp = isWarmUp(run);
   const wide = width > height;
   const action = warmUp ? (
-    <Button kind="outline" label={t('live.skipWarmUp')} onPress={() => skipWarmUp(run)} />
+    <Button
+      kind="outline"
+      className="max-w-[50%] px-3"
+      label={t('live.skipWarmUp')}
+      onPress={() => skipWarmUp(run)}
+    />
   ) : (
     <>
       <Elapsed />
@@ -63,7 +68,7 @@ export function LiveScreen({ run }: { run: Run }): ReactNode {
         <View className={wide ? 'flex-1' : undefined}>
           <PhasePanel
             run={run}
-            room={wide ? { width: width * 0.45, height: height * 1.3 } : { width, height }}
+            room={wide ? { width: width * 0.46, height: height * 1.8 } : { width, height }}
           />
           {wide && <LiveControls run={run} />}
         </View>

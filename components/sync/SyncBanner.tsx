@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { type ReactNode, useEffect, useEffectEvent } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
 
@@ -15,6 +15,8 @@ import { useSignedIn } from '@/lib/hooks/useSignedIn';
 import { useAccount } from '@/stores/account';
 import { useLive } from '@/stores/live/state';
 
+const QUICK_UPLOAD_MS = 2000;
+
 /** Offers a retry when uploads begin to fail although the phone is online. */
 function useRetryToast(online: boolean): void {
   const { t } = useTranslation();
@@ -28,6 +30,16 @@ function useRetryToast(online: boolean): void {
   useEffect(() => tell(failure), [failure]);
 }
 
+/** True once a condition has held for a moment, so that a quick upload does not jolt the screen. */
+function useLasting(condition: boolean): boolean {
+  const [lasting, setLasting] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setLasting(condition), condition ? QUICK_UPLOAD_MS : 0);
+    return () => clearTimeout(timer);
+  }, [condition]);
+  return condition && lasting;
+}
+
 export function SyncBanner(): ReactNode {
   const { t } = useTranslation();
   const online = useOnline();
@@ -35,7 +47,8 @@ export function SyncBanner(): ReactNode {
   const refused = useAccount(({ sync }) => sync.refused.length > 0);
   const needsAttention = Object.keys(useSetAside()).length > 0 || refused;
   useRetryToast(online);
-  if (online && count === 0 && !needsAttention) return null;
+  const waiting = useLasting(count > 0);
+  if (online && !waiting && !needsAttention) return null;
   return (
     <Pressable
       role="button"

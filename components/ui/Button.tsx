@@ -18,7 +18,7 @@ const INK = {
   quietDestructive: 'danger',
 } as const satisfies Record<string, Tone>;
 
-const look = cva('min-h-12 flex-row items-center justify-center gap-2 rounded-md px-4 py-2', {
+const look = cva('min-h-12 max-w-full flex-row items-center justify-center gap-2 rounded-md px-4 py-2', {
   variants: {
     kind: {
       filled: 'bg-primary active:opacity-80',

@@ -6,7 +6,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { IconButton } from './Button';
 import { ChevronLeft } from './icons';
-import { Text } from './Text';
+import { DENSE, Text } from './Text';
 
 /** Keeps a readable width on a tablet or a laptop. */
 export const COLUMN = 'w-full max-w-2xl grow self-center p-4';
@@ -52,7 +52,13 @@ export function Screen({ title, leading, action, children }: ScreenProps): React
     <Frame>
       <View className="min-h-[60px] flex-row items-center gap-1 border-b border-border pl-1 pr-3">
         {leading ?? <IconButton icon={ChevronLeft} label={t('common.back')} onPress={goBack} />}
-        <Text kind="cardTitle" role="heading" numberOfLines={2} className="flex-1 leading-6">
+        <Text
+          kind="cardTitle"
+          role="heading"
+          numberOfLines={2}
+          maxFontSizeMultiplier={DENSE}
+          className="flex-1 leading-6"
+        >
           {title}
         </Text>
         {action}

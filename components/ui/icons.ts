@@ -34,7 +34,6 @@ export { default as KeyRound } from 'lucide-react-native/icons/key-round';
 export { default as ListFilter } from 'lucide-react-native/icons/list-filter';
 export { default as LogOut } from 'lucide-react-native/icons/log-out';
 export { default as Minus } from 'lucide-react-native/icons/minus';
-export { default as Pause } from 'lucide-react-native/icons/pause';
 export { default as Pencil } from 'lucide-react-native/icons/pencil';
 export { default as Play } from 'lucide-react-native/icons/play';
 export { default as Plus } from 'lucide-react-native/icons/plus';

@@ -154,23 +154,6 @@ test('a crane scale measures from its advertisements, with no RFD', async () => 
   sees('Paused');
 });
 
-test('a crash on screen stops no recording and keeps its draft', async () => {
-  await connectTo(/Progressor_1234/);
-  await startMax();
-  const spies = [
-    jest.spyOn(console, 'error').mockImplementation(noop),
-    jest.spyOn(Formatter.prototype, 'unit').mockImplementation(() => null.unit),
-  ];
-  await perform(pulls([40]));
-  sees('Something went wrong');
-  for (const spy of spies) spy.mockRestore();
-  expect(await useAccount.getState().account.store.drafts.list()).toHaveLength(1);
-  await perform(pulls([41]));
-  await tap('Try again');
-  expect(screen.queryByText('Something went wrong')).toBeNull();
-  expect(useLive.getState().reps).toHaveLength(2);
-});
-
 test('no order of pause, disconnect, resume and end loses a finished rep', async () => {
   const { store } = useAccount.getState().account;
   const step = fc.constantFrom('pull', 'pull', 'pause', 'resume', 'disconnect', 'background', 'wait');
@@ -235,6 +218,23 @@ test('History is filtered with the phone’s own date picker', async () => {
   await wait(0.1);
   sees('To: 2 Jan 2020');
   sees('No session matches');
+});
+
+test('a crash on screen stops no recording and keeps its draft', async () => {
+  await connectTo(/Progressor_1234/);
+  await startMax();
+  const spies = [
+    jest.spyOn(console, 'error').mockImplementation(noop),
+    jest.spyOn(Formatter.prototype, 'unit').mockImplementation(() => null.unit),
+  ];
+  await perform(pulls([40]));
+  sees('Something went wrong');
+  for (const spy of spies) spy.mockRestore();
+  expect(await useAccount.getState().account.store.drafts.list()).toHaveLength(1);
+  await perform(pulls([41]));
+  await tap('Try again');
+  expect(screen.queryByText('Something went wrong')).toBeNull();
+  expect(useLive.getState().reps).toHaveLength(2);
 });
 
 test('every route renders', async () => {

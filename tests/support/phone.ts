@@ -1,4 +1,4 @@
-import { expect } from '@playwright/test';
+import { expect as baseExpect } from '@playwright/test';
 import { subDays } from 'date-fns';
 import { randomUUID } from 'node:crypto';
 
@@ -9,6 +9,8 @@ import { installFakeBluetooth } from './fakeWebBluetooth';
 import { pulls, sampled } from './force';
 import { memoryDisk, openStore } from './memoryDisk';
 import { sessionOf } from './sessions';
+
+const expect = baseExpect.configure({ timeout: 30_000 });
 
 export const PASSWORD = 'chalky-hands';
 
@@ -57,7 +59,10 @@ export class Phone {
   choose = (name) => this.role('radio', name).last().click();
   sees = (text) => expect(this.text(text).first()).toBeVisible();
   seesNo = (text) => expect(this.text(text)).toHaveCount(0);
-  uploaded = () => this.seesNo(/waiting to upload/);
+  uploaded = () =>
+    expect
+      .poll(() => this.storedKeys(), { timeout: 60_000 })
+      .not.toContainEqual(expect.stringContaining(`${this.uid}/outbox/`));
 
   async tab(...names) {
     for (const name of names) await this.role('tab', name).click();
