@@ -3,10 +3,16 @@ import { parse } from 'papaparse';
 import { parseTyped } from '@/lib/format/typedNumber';
 import { createBatch, type SampleBatch } from '@/lib/measure/sampleBatch';
 
-/** A `time,weight` line, in any letter case and with any separator, which it captures. */
-const HEADER = /^[ "]*time(?: *\(s\))?[ "]*([,;\t|])[ "]*weight(?: *\(kg\))?[ \t",;|]*$/im;
+const cell = (name: string): string => `(?=(?:.*[,;\\t|])?[ "]*${name}[ "]*(?:[,;\\t|]|$))`;
+/** A line with the cells `time` and `weight`, in any order and letter case, with any separator. */
+const HEADER = new RegExp(
+  `^${cell('time(?: *\\(s\\))?')}${cell('weight(?: *\\(kg\\))?')}.*?([,;\\t|])`,
+  'im',
+);
 /** A stream can open with this many samples left over from an earlier one. */
 const MOST_STALE = 100;
+
+const isBlank = (cells: string[]): boolean => cells.join('').trim() === '';
 
 /** Spreadsheets save "Unicode text" as UTF-16. */
 export function decodeText(bytes: Uint8Array): string {
@@ -22,13 +28,15 @@ export function readSamples(file: string): SampleBatch {
   if (!header) throw new Error('No samples: the file has no "time,weight" line.');
   const headerLine = text.slice(0, header.index).split('\n').length;
   const rows = parse<string[]>(text.slice(header.index), { delimiter: header[1] }).data;
+  const names = rows[0]!.map((name) => name.replace(/\(.*/, '').trim().toLowerCase());
+  const columns = [names.indexOf('time'), names.indexOf('weight')];
   const batch = createBatch(rows.length);
 
   for (const [offset, row] of rows.entries()) {
-    if (offset === 0 || row.every((cell) => cell.trim() === '')) continue;
-    const [seconds, kg, ...extra] = row.map(parseTyped);
+    if (offset === 0 || isBlank(row)) continue;
+    const [seconds, kg] = columns.map((column) => parseTyped(row[column] ?? ''));
     const line = headerLine + offset;
-    if (!Number.isFinite(seconds) || !Number.isFinite(kg) || extra.some((cell) => cell !== null)) {
+    if (!Number.isFinite(seconds) || !Number.isFinite(kg) || !isBlank(row.slice(names.length))) {
       throw new Error(`Line ${line} is not a time and a weight.`);
     }
     const timeMs = seconds! * 1000;

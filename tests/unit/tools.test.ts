@@ -13,6 +13,7 @@ const CLEAN = ['time,weight', ...sampled(pulls([40.5])).map(([us, kg]) => `${us 
 
 test.each([
   ['semicolons and decimal commas', CLEAN.replaceAll(',', ';').replaceAll('.', ',')],
+  ['other columns in another order', CLEAN.replace(/(.*),(.*)/g, '$2,x,$1')],
   ['tabs and capitals', CLEAN.replaceAll(',', '\t').toUpperCase()],
   ['stray spaces and empty rows', CLEAN.replaceAll(',', ' , ').replaceAll('\n', ' \r\n\r\n')],
   ['a title row and another block', `\ufeffMy pulls\nthreshold time,threshold weight\n1,2\n${CLEAN}\n,\n`],
