@@ -14,6 +14,8 @@ const ES_MODULES = [
   'internmap',
 ];
 
+const QUICK = '<rootDir>/tests/support/quickTransformer.js';
+
 const shared = {
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
   modulePathIgnorePatterns: ['<rootDir>/(dist|\\.cache|functions/lib)/'],
@@ -27,7 +29,10 @@ const phone = (platform) => ({
   testMatch: ['<rootDir>/tests/phone/**/*.test.ts'],
   resolver: 'react-native-worklets/jest/resolver.js',
 
-  transform: { '\\.mjs$': 'babel-jest', '\\.css$': '<rootDir>/tests/phone/cssTransformer.js' },
+  transform: {
+    '\\.mjs$|/node_modules/@?firebase/.*js$': QUICK,
+    '\\.css$': '<rootDir>/tests/phone/cssTransformer.js',
+  },
   setupFiles: ['react-native-gesture-handler/jestSetup.js'],
   setupFilesAfterEnv: ['<rootDir>/tests/phone/nativeModules.ts'],
 });
@@ -38,7 +43,7 @@ module.exports = {
     {
       ...shared,
       displayName: 'unit',
-      transform: { '\\.(m?js|ts)$': 'babel-jest' },
+      transform: { '\\.(m?js|ts)$': QUICK },
       testMatch: ['<rootDir>/tests/unit/**/*.test.ts'],
     },
     phone('ios'),

@@ -1,6 +1,8 @@
 import { ensureChromium } from './chromium';
+import { EMULATOR_ENV } from './emulators';
 import { bundleFunctions } from './functionsBundle';
 import { main, runTool } from './processes';
+import { buildWeb } from './webBuild';
 
 async function playwright(projects: string[], args: string[]): Promise<void> {
   await ensureChromium();
@@ -34,7 +36,7 @@ const STEPS = {
       ],
       { quiet: true },
     ),
-  browser: (args) => playwright(['rules', 'e2e'], args),
+
   e2e: (args) => playwright(['e2e'], args),
   rules: (args) => playwright(['rules'], args),
   screenshots: (args) => playwright(['screenshots'], args),
@@ -42,9 +44,13 @@ const STEPS = {
 
 main(async ([only, ...args]) => {
   if (only) return STEPS[only as keyof typeof STEPS](args);
-  for (const step of ['lint', 'jest', 'bundles', 'browser'] as const) {
-    console.time(step);
-    await STEPS[step]([]);
-    console.timeEnd(step);
-  }
+  // Metro and Jest each keep one core busy, so they run side by side. The browser tests get the machine alone.
+  const lanes = await Promise.allSettled([
+    STEPS.lint().then(() => STEPS.jest([])),
+    ensureChromium()
+      .then(() => buildWeb(EMULATOR_ENV))
+      .then(STEPS.bundles),
+  ]);
+  for (const lane of lanes) if (lane.status === 'rejected') throw lane.reason;
+  await playwright(['rules', 'e2e'], []);
 });
