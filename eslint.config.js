@@ -21,6 +21,10 @@ const FRAMEWORKS = {
 };
 const FIREBASE = { regex: '^@?firebase', message: 'Only lib/cloud imports Firebase.' };
 const PARENTS = { regex: '^\\.\\./', message: 'Import other folders through @/.' };
+const BARRELS = {
+  regex: '^date-fns$',
+  message: 'Import each function from its own path: Metro would bundle them all.',
+};
 const FEATURES = { regex: '^@/components/(?!ui/|charts/)', message: 'ui and charts know no feature.' };
 
 const NOT_IN_HERMES =
@@ -30,7 +34,7 @@ const NOT_IN_HERMES =
 
 const forbid = (folder, patterns) => ({
   files: [`${folder}/**`],
-  rules: { 'no-restricted-imports': ['error', { patterns: [PARENTS, ...patterns] }] },
+  rules: { 'no-restricted-imports': ['error', { patterns: [PARENTS, BARRELS, ...patterns] }] },
 });
 
 const layerRules = LAYERS.flatMap((row, depth) =>

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { getYear } from 'date-fns';
+import { getYear } from 'date-fns/getYear';
 import { pick } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { FormProvider, useController, useForm, type UseFormReturn } from 'react-hook-form';

@@ -1,7 +1,8 @@
 import { noop } from 'es-toolkit';
 import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
-import { File } from 'expo-file-system';
+import { File, Paths } from 'expo-file-system';
 import { activateKeepAwakeAsync } from 'expo-keep-awake';
+import { printToFileAsync } from 'expo-print';
 import { act, screen } from 'expo-router/testing-library';
 import { shareAsync } from 'expo-sharing';
 import * as fc from 'fast-check';
@@ -205,6 +206,21 @@ test.each([
     fontFamily: 'Inter_600SemiBold',
     fontSize: 18,
   });
+});
+
+test('a test result goes to the share sheet as a PDF', async () => {
+  printToFileAsync.mockImplementation(async ({ html }) => {
+    const printed = new File(Paths.cache, 'printed.pdf');
+    printed.write(html);
+    return printed;
+  });
+  await saveSession(useAccount.getState().account.store, sessionOf('rfd', [40], { id: 'shared' }));
+  await openApp('/session/shared');
+  await tap('Share result');
+  expect(shareAsync).toHaveBeenLastCalledWith(expect.stringMatching(/grip-strength-2026-06-15\.pdf$/), {
+    mimeType: 'application/pdf',
+  });
+  expect(await new File(shareAsync.mock.lastCall[0]).text()).toMatch(/Test Athlete.*100\skg\/s/s);
 });
 
 test('History is filtered with the phone’s own date picker', async () => {

@@ -1,5 +1,5 @@
 import { expect as baseExpect } from '@playwright/test';
-import { subDays } from 'date-fns';
+import { subDays } from 'date-fns/subDays';
 import { randomUUID } from 'node:crypto';
 
 import { saveSession } from '@/lib/db/edits';

@@ -1,4 +1,4 @@
-import { addDays } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
 
 import { localAthleteData } from '@/lib/db/athleteData';
 import { deleteSession, saveScoring, saveSession } from '@/lib/db/edits';
