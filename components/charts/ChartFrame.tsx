@@ -65,9 +65,9 @@ export function ChartFrame(props: ChartFrameProps): ReactNode {
       className={className}
       onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setSize(layout)}
     >
-      <View accessible role="img" aria-label={description} className="absolute inset-0">
+      <View accessible role="img" aria-label={description} className="absolute inset-0 web:contain-strict">
         {width > 0 && (
-          <Svg width={width} height={height}>
+          <Svg width={width} height={height} style={{ position: 'absolute' }}>
             <ChartLabel x={0} y={11}>
               {unitLabel ?? format.unit(quantity)}
             </ChartLabel>

@@ -21,13 +21,34 @@ const GROUNDS: Record<Phase, string> = {
   paused: 'bg-phase-paused',
 };
 
+const lineHeightOf = (fontSize: number): number => Math.round(fontSize * 1.15);
+
 /** These are as large as the screen allows, whatever the reader's text size. */
 function sized(fontSize: number): { className: string; allowFontScaling: false; style: object } {
   return {
     className: 'font-heavy text-on-fill',
     allowFontScaling: false,
-    style: { fontSize, lineHeight: Math.round(fontSize * 1.15) },
+    style: { fontSize, lineHeight: lineHeightOf(fontSize) },
   };
+}
+
+/** A box of fixed size, so that a changing figure lays out nothing but itself. */
+function Line({
+  size,
+  className,
+  children,
+}: {
+  size: number;
+  className: string;
+  children: ReactNode;
+}): ReactNode {
+  return (
+    <View style={{ height: lineHeightOf(size) }}>
+      <View className={classes('absolute inset-0 web:contain-layout web:contain-size', className)}>
+        {children}
+      </View>
+    </View>
+  );
 }
 
 function Force({ size }: { size: number }): ReactNode {
@@ -78,13 +99,15 @@ export function PhasePanel({ run, room }: PhasePanelProps): ReactNode {
     run.pacer.routine.beat || isWarmUp(run) ? 'pull' : run.draft.start.testType ? 'attempt' : 'rep';
   return (
     <View className={classes('grow justify-between px-4 py-3', GROUNDS[phase])}>
-      <View className="flex-row items-baseline justify-between gap-2">
+      <Line size={large} className="flex-row items-baseline justify-between gap-2">
         <Text role="status" aria-live="assertive" {...sized(large)}>
           {sagging ? t('live.sagging') : t(`live.phases.${phase}`)}
         </Text>
         {counting ? <Force size={large * 0.8} /> : <Clock size={large} />}
-      </View>
-      <View className="items-center">{counting ? <Clock size={giant} /> : <Force size={giant} />}</View>
+      </Line>
+      <Line size={giant} className="items-center">
+        {counting ? <Clock size={giant} /> : <Force size={giant} />}
+      </Line>
       <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
         <Text {...sized(large * 0.62)}>{waiting ? t('live.next', { hand: handName }) : handName}</Text>
         <Text kind="label" maxFontSizeMultiplier={1.3} className="text-on-fill">

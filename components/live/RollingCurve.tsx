@@ -40,7 +40,11 @@ export function RollingCurve({ recorder, plot }: { recorder: Recorder; plot: Plo
   const drawn = { ...plot, x: (ms: number): number => ms * pxPerMs - left };
   const gaps = gapsOf(trace, trace.indexAt(fromMs));
   return (
-    <View aria-hidden className="absolute bottom-0 top-0 overflow-hidden" style={{ left: plot.left, width }}>
+    <View
+      aria-hidden
+      className="absolute bottom-0 top-0 overflow-hidden web:contain-strict"
+      style={{ left: plot.left, width }}
+    >
       <Animated.View style={{ ...glide, transform: [{ translateX: width - lastMs * pxPerMs }] }}>
         <Svg
           width={Math.ceil(width + SPARE_MS * pxPerMs) + 2}

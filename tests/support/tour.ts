@@ -3,7 +3,8 @@ import { randomUUID } from 'node:crypto';
 
 import { saveSession } from '@/lib/db/edits';
 
-import { between } from './force';
+import { newUser } from './emulator';
+import { between, pulls } from './force';
 import { lifelike } from './lifelike';
 import { daysAgo, PASSWORD } from './phone';
 import { recorded, startOf } from './sessions';
@@ -129,6 +130,29 @@ async function hold(phone, look) {
   await phone.tap('Discard');
 }
 
+async function assessment(phone, look) {
+  await phone.tab('Tests', 'Take a test');
+  await phone.startTest('Full assessment');
+  await phone.play(pulls([60, 59, 58]));
+  await phone.role('heading', 'RFD').waitFor();
+  await phone.tap('End');
+  await look('no-reps');
+  await phone.tap('Close');
+  await phone.sees('Is this max right?');
+  await look('assessment');
+  await phone.tap('Done');
+}
+
+async function restoring(phone, look) {
+  await phone.tap('Back');
+  await phone.signOut();
+  await phone.context.setOffline(false);
+  await phone.context.route(/:8080\//, (route) => route.abort());
+  await phone.signIn(await newUser(), { accepted: true });
+  await phone.sees('Fetching your history');
+  await look('restoring');
+}
+
 async function history(phone, look) {
   await phone.tab('History');
   await phone
@@ -214,5 +238,5 @@ export async function tour(phone, visit) {
   for (const part of [device, maxPull, hold, history, coaching]) await part(phone, look);
   await phone.uploaded();
   await tabs(phone, look, 'full');
-  await profile(phone, look);
+  for (const part of [assessment, profile, restoring]) await part(phone, look);
 }
