@@ -2,6 +2,7 @@ import { create } from 'zustand';
 
 import { radio } from '@/lib/bluetooth/radio';
 import { type FoundGauge, type GaugeProblem, problemOf } from '@/lib/bluetooth/transport';
+import type { Gauge } from '@/types/device';
 
 import { connect } from './connection';
 
@@ -30,6 +31,12 @@ function list(gauge: FoundGauge): void {
 export function stopSearch(): void {
   running.abort();
   useSearch.setState({ searching: false, problem: null });
+}
+
+/** Ends the search too, so that its outcome is not reported over a gauge that has connected. */
+export function chooseGauge(gauge: Gauge): Promise<void> {
+  stopSearch();
+  return connect(gauge);
 }
 
 export async function searchForGauges(): Promise<void> {

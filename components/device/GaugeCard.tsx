@@ -10,7 +10,8 @@ import { Loading } from '@/components/ui/states';
 import { Text } from '@/components/ui/Text';
 import { saveOrTell } from '@/components/ui/Toasts';
 import { joinFacts } from '@/lib/format/labels';
-import { connect, disconnect, forgetGauge, gaugeGivesRfd, useConnection } from '@/stores/connection';
+import { disconnect, forgetGauge, gaugeGivesRfd, useConnection } from '@/stores/connection';
+import { chooseGauge } from '@/stores/search';
 import type { Gauge } from '@/types/device';
 
 import { ForceText } from './ForceText';
@@ -50,7 +51,7 @@ export function GaugeCard({ gauge }: { gauge: Gauge }): ReactNode {
       {status === 'reconnecting' && <Text kind="quiet">{t('device.retrying', { seconds: retryLeftS })}</Text>}
       <View className="flex-row flex-wrap gap-3">
         {status === 'idle' ? (
-          <Button className="grow" label={t('device.reconnect')} onPress={() => connect(gauge)} />
+          <Button className="grow" label={t('device.reconnect')} onPress={() => chooseGauge(gauge)} />
         ) : (
           <Button className="grow" kind="outline" label={t('device.disconnect')} onPress={disconnect} />
         )}

@@ -6,9 +6,9 @@ import { Bluetooth, Play, Search } from '@/components/ui/icons';
 import { LinkRow } from '@/components/ui/LinkRow';
 import { DEMO_GAUGE } from '@/lib/bluetooth/simulated';
 import type { FoundGauge } from '@/lib/bluetooth/transport';
-import { connect, useConnection } from '@/stores/connection';
+import { useConnection } from '@/stores/connection';
 import { useLive } from '@/stores/live/state';
-import { searchForGauges, stopSearch, useSearch } from '@/stores/search';
+import { chooseGauge, searchForGauges, useSearch } from '@/stores/search';
 import type { Gauge } from '@/types/device';
 
 const STRONG_DBM = -65;
@@ -22,11 +22,6 @@ export function GaugeSearch({ prominent }: { prominent: boolean }): ReactNode {
   const running = useLive(({ run, guidance }) => guidance && run?.draft.start);
   const barred = ({ kind, demo }: Gauge): boolean =>
     Boolean(running && (running.demo !== demo || running.gaugeKind !== kind));
-
-  function choose(gauge: Gauge): Promise<void> {
-    stopSearch();
-    return connect(gauge);
-  }
 
   function signalOf({ rssi }: FoundGauge): string | undefined {
     if (rssi === null) return undefined;
@@ -56,7 +51,7 @@ export function GaugeSearch({ prominent }: { prominent: boolean }): ReactNode {
             {...row}
             detail={barred(gauge) ? t('device.busy') : detail}
             disabled={barred(gauge)}
-            onPress={() => choose(gauge)}
+            onPress={() => chooseGauge(gauge)}
           />
         ))}
     </>

@@ -119,6 +119,20 @@ test('a silent gauge and a low battery each have their message', async () => {
   sees('Gauge battery is low');
 });
 
+test('a failed search is not reported over a gauge that then reconnects', async () => {
+  await connectTo(/Progressor_1234/);
+  await tap('Disconnect');
+  const nearby = air.devices.splice(0);
+  await tap('Search for gauges');
+  await wait(10);
+  sees('No gauge found');
+  air.devices = nearby;
+  await tap('Reconnect');
+  await wait(2);
+  sees('Connected');
+  expect(screen.queryByText('No gauge found')).toBeNull();
+});
+
 test('a lost gauge is sought for 15 s, audibly, and never swapped for its twin @check-07', async () => {
   await connectTo(/Progressor_1234/);
   await startMax();
