@@ -10,15 +10,14 @@ import { Screen } from '@/components/ui/Screen';
 import { saveOrTell, toast } from '@/components/ui/Toasts';
 import { Toggle } from '@/components/ui/Toggle';
 import { createProfile } from '@/lib/db/edits';
-import { useFormat, useSignedIn } from '@/lib/hooks/useSignedIn';
-import { useAccount } from '@/stores/account';
+import { useFormat, useIsCoach, useSignedIn } from '@/lib/hooks/useSignedIn';
 import { managedIdPrefix } from '@/types/account';
 
 export function NewAthleteScreen(): ReactNode {
   const { t } = useTranslation();
   const { units } = useFormat();
   const { uid, store } = useSignedIn();
-  const isCoach = useAccount(({ role }) => role === 'coach');
+  const isCoach = useIsCoach();
   const [id] = useState(() => managedIdPrefix(uid) + store.newId());
   const [accepted, setAccepted] = useState(false);
   if (!isCoach) return <Redirect href="/" />;

@@ -5,8 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { CloudOff, EyeOff } from '@/components/ui/icons';
 import { Screen } from '@/components/ui/Screen';
 import { Empty } from '@/components/ui/states';
-import { useSignedIn } from '@/lib/hooks/useSignedIn';
-import { useAccount } from '@/stores/account';
+import { useIsCoach, useSignedIn } from '@/lib/hooks/useSignedIn';
 import { useLinkedAthletes } from '@/stores/athletes';
 import { ownsAthlete } from '@/types/account';
 
@@ -20,7 +19,7 @@ export function forAthlete(Shown: ComponentType<AthleteProps>): () => ReactNode 
     const { t } = useTranslation();
     const { uid } = useSignedIn();
     const { athlete: athleteId = uid } = useLocalSearchParams<{ athlete?: string }>();
-    const isCoach = useAccount(({ role }) => role === 'coach');
+    const isCoach = useIsCoach();
     const links = useLinkedAthletes((state) => state.links);
     if (ownsAthlete(uid, athleteId) || links?.some((link) => link.athleteId === athleteId))
       return <Shown key={athleteId} athleteId={athleteId} />;

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { MetricTile } from '@/components/session/MetricTile';
 import { Text } from '@/components/ui/Text';
 import { counterpartOf, type LastTime } from '@/lib/db/history';
-import { joinFacts } from '@/lib/format/labels';
+import { invalidLabel, joinFacts } from '@/lib/format/labels';
 import { useFormat } from '@/lib/hooks/useSignedIn';
 import { exerciseIdOf, exerciseOf, leadMetrics } from '@/lib/training/exercises';
 import { QUANTITY } from '@/lib/training/metrics';
@@ -42,7 +42,7 @@ export function LastRep({ start, lastTime }: { start: SessionStart; lastTime?: L
     <View className="min-h-28 justify-end gap-1.5">
       {rep.invalidReason ? (
         <Text role="alert" kind="label" className="text-danger">
-          {t('metrics.invalid', { reason: t(`metrics.reasons.${rep.invalidReason}`) })}
+          {invalidLabel(rep.invalidReason)}
         </Text>
       ) : (
         <View className="flex-row flex-wrap justify-between gap-x-3">

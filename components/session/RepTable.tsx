@@ -9,7 +9,7 @@ import { Check, EyeOff, X } from '@/components/ui/icons';
 import { SpokenButton } from '@/components/ui/SpokenButton';
 import { DENSE, Text } from '@/components/ui/Text';
 import { counterpartOf } from '@/lib/db/history';
-import { joinFacts } from '@/lib/format/labels';
+import { invalidLabel, joinFacts } from '@/lib/format/labels';
 import { useLastTime } from '@/lib/hooks/useSessions';
 import { useFormat } from '@/lib/hooks/useSignedIn';
 import { leadMetrics } from '@/lib/training/exercises';
@@ -61,7 +61,7 @@ export function RepTable({ session, reps, children }: RepTableProps): ReactNode 
 
   function remarkOn({ excluded, stray, invalidReason }: ReviewedRep): string | null {
     if (excluded) return t(stray ? 'summary.stray' : 'summary.excluded');
-    return invalidReason && t('metrics.invalid', { reason: t(`metrics.reasons.${invalidReason}`) });
+    return invalidReason && invalidLabel(invalidReason);
   }
 
   function row(rep: ReviewedRep): ReactNode {

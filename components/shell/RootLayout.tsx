@@ -21,12 +21,13 @@ import { useSettings } from '@/stores/settings';
 
 import { AccountProvider } from './AccountProvider';
 import { Halted } from './Halted';
+import { PlainStack } from './stacks';
 
 function Routes(): ReactNode {
   const ready = useStage() === 'ready';
   return (
     <AccountProvider>
-      <Stack screenOptions={{ headerShown: false }}>
+      <PlainStack>
         <Stack.Protected guard={ready}>
           <Stack.Screen name="(tabs)" />
           <Stack.Screen name="(session)" />
@@ -35,7 +36,7 @@ function Routes(): ReactNode {
         <Stack.Protected guard={!ready}>
           <Stack.Screen name="(onboarding)" />
         </Stack.Protected>
-      </Stack>
+      </PlainStack>
       {ready && <RecoveryOffer />}
       <PortalHost />
       <Toasts />

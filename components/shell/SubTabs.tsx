@@ -1,12 +1,12 @@
 import { compact } from 'es-toolkit';
-import { useReducedMotion } from 'react-native-reanimated';
 import { TopTabs } from 'expo-router/js-top-tabs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useReducedMotion } from 'react-native-reanimated';
 
+import { useIsCoach } from '@/lib/hooks/useSignedIn';
 import { FONTS } from '@/lib/theme/palette';
 import { useColors } from '@/lib/theme/useColors';
-import { useAccount } from '@/stores/account';
 
 /** Swipeable pages inside a tab. `titles` is by route name, and a page with none cannot be reached. */
 function SubTabs({ titles }: { titles: Record<string, string | false> }): ReactNode {
@@ -45,7 +45,7 @@ export function TestsTabs(): ReactNode {
 
 export function CoachTabs(): ReactNode {
   const { t } = useTranslation();
-  const isCoach = useAccount(({ role }) => role === 'coach');
+  const isCoach = useIsCoach();
   return <SubTabs titles={{ index: t('plan.title'), athletes: isCoach && t('athletes.title') }} />;
 }
 

@@ -12,8 +12,9 @@ import { useBenchmarks } from '@/lib/hooks/useAthlete';
 import { useFormat } from '@/lib/hooks/useSignedIn';
 import { valuesByHand } from '@/lib/training/perHand';
 import type { Benchmark } from '@/types/benchmark';
+import { TEST_TYPES } from '@/types/common';
 
-export const TEST_CHOICES = ['maxPull', 'hold80', 'rfd', 'criticalForce', 'assessment'] as const;
+export const TEST_CHOICES = [...TEST_TYPES, 'assessment'] as const;
 export type TestChoice = (typeof TEST_CHOICES)[number];
 
 export function testHref(type: TestChoice, athleteId: string): Href {

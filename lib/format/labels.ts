@@ -5,6 +5,7 @@ import { exerciseIdOf } from '@/lib/training/exercises';
 import type { Quantity } from '@/lib/training/metrics';
 import { handEntries, imbalanceOf } from '@/lib/training/perHand';
 import type { PerHand, Placement } from '@/types/common';
+import type { InvalidReason } from '@/types/rep';
 import type { Session } from '@/types/session';
 
 import { type Formatter, percent } from './numbers';
@@ -39,6 +40,10 @@ export function handValuesLabel(values: PerHand<number>, formatter: Formatter, q
       ([hand, value]) => `${t(`common.hands.${hand}`)}\u00a0${formatter.value(value, quantity)}`,
     ),
   );
+}
+
+export function invalidLabel(reason: InvalidReason): string {
+  return t('metrics.invalid', { reason: t(`metrics.reasons.${reason}`) });
 }
 
 export function imbalanceLabel(values: PerHand<number>): string | null {
